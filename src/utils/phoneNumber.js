@@ -1,0 +1,89 @@
+import {
+  formatIncompletePhoneNumber,
+  isSupportedCountry,
+  parseDigits,
+  parseIncompletePhoneNumber,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js';
+
+export const SUFFIX_LENGTH = 9;
+
+// Android reports a hidden caller as -1, -2 or -3.
+const WITHHELD_MARKER = /^-[1-3]$/;
+const POST_DIAL_TAIL = /[,;].*/s;
+const EXTENSION_TAIL = /([^a-z])(?:extension|ext|x)[^a-z]*$/i;
+const SERVICE_CODE_CHARACTER = /[*#]/;
+
+const getParserRegion = regionCode =>
+  isSupportedCountry(regionCode ?? '') ? regionCode : undefined;
+
+/**
+ * Returns the E.164 form of `raw`, its digits if it is not a possible number in
+ * `regionCode`, or '' if it is withheld. PhoneNumbers.kt is the Kotlin twin.
+ */
+export const normalizeNumber = (raw, regionCode) => {
+  if (!raw || WITHHELD_MARKER.test(raw)) {
+    return '';
+  }
+  const digits = parseIncompletePhoneNumber(
+    raw
+      .replace(POST_DIAL_TAIL, '')
+      .replace(EXTENSION_TAIL, '$1')
+      .replace('＋', '+'),
+  );
+  if (digits === '+') {
+    return '';
+  }
+  const parsed = parsePhoneNumberFromString(
+    digits,
+    getParserRegion(regionCode),
+  );
+  return parsed?.isPossible() ? parsed.number : digits;
+};
+
+export const hasSuffix = normalized =>
+  normalized.length >= SUFFIX_LENGTH + (normalized[0] === '+' ? 1 : 0);
+
+/** Two normalized numbers match exactly when their match keys are equal. */
+export const getMatchKey = normalized =>
+  hasSuffix(normalized) ? normalized.slice(-SUFFIX_LENGTH) : normalized;
+
+export const isSameNumber = (first, second) =>
+  first !== '' && getMatchKey(first) === getMatchKey(second);
+
+export const isServiceCode = raw =>
+  SERVICE_CODE_CHARACTER.test(raw.replace(POST_DIAL_TAIL, ''));
+
+/** Formats `raw` for display: nationally within `regionCode`, else with its country code. */
+export const formatNumber = (raw, regionCode) => {
+  if (isServiceCode(raw) || EXTENSION_TAIL.test(raw)) {
+    return raw;
+  }
+  const region = getParserRegion(regionCode);
+  const [tail = ''] = raw.match(POST_DIAL_TAIL) ?? [];
+  const parsed = parsePhoneNumberFromString(
+    raw.replace(POST_DIAL_TAIL, ''),
+    region,
+  );
+  if (!parsed?.isPossible()) {
+    return raw;
+  }
+  const isDomestic = parsed.getPossibleCountries().includes(region);
+  return (
+    (isDomestic ? parsed.formatNational() : parsed.formatInternational()) + tail
+  );
+};
+
+/** Adds separators to a partly typed number, and changes none of its characters. */
+export const formatPartialNumber = (dialString, regionCode) => {
+  if (!/^\+?\d+$/.test(dialString)) {
+    return dialString;
+  }
+  const formatted = formatIncompletePhoneNumber(
+    dialString,
+    getParserRegion(regionCode),
+  );
+  return parseDigits(formatted) === parseDigits(dialString)
+    ? formatted
+    : dialString;
+};

@@ -1,0 +1,49 @@
+/**
+ * @typedef {object} ScheduleRule
+ * @property {ProfileId} profile
+ * @property {number[]} days Start days, 0 (Sunday) to 6.
+ * @property {number} startMinute Minutes after local midnight.
+ * @property {number} endMinute Below `startMinute` for an overnight rule.
+ */
+
+const NOON_MINUTE = 12 * 60;
+
+export const isOvernight = rule => rule.endMinute < rule.startMinute;
+
+/** Returns the local time `minuteOfDay`, `dayOffset` days after the day of `now`. */
+export const getLocalTime = (now, dayOffset, minuteOfDay) => {
+  const today = new Date(now);
+  return new Date(
+    today.getFullYear(),
+    today.getMonth(),
+    today.getDate() + dayOffset,
+    0,
+    minuteOfDay,
+  );
+};
+
+/** Lists the occurrences that start between two day offsets, inclusive. */
+export const listOccurrences = (rules, now, firstDayOffset, lastDayOffset) => {
+  const occurrences = [];
+  for (let offset = firstDayOffset; offset <= lastDayOffset; offset += 1) {
+    const weekday = getLocalTime(now, offset, NOON_MINUTE).getDay();
+    for (const rule of rules.filter(({ days }) => days.includes(weekday))) {
+      const endOffset = isOvernight(rule) ? offset + 1 : offset;
+      occurrences.push({
+        rule,
+        startsAt: getLocalTime(now, offset, rule.startMinute).getTime(),
+        endsAt: getLocalTime(now, endOffset, rule.endMinute).getTime(),
+      });
+    }
+  }
+  return occurrences;
+};
+
+export const isWithin = ({ startsAt, endsAt }, time) =>
+  startsAt <= time && time < endsAt;
+
+// Occurrences overlap only when daylight saving moves a boundary.
+export const findCurrentOccurrence = (rules, now) =>
+  listOccurrences(rules, now, -1, 0)
+    .filter(occurrence => isWithin(occurrence, now))
+    .sort((first, second) => second.startsAt - first.startsAt)[0] ?? null;

@@ -1,0 +1,65 @@
+import { omitBy } from 'es-toolkit/object';
+import { getMatchKey } from '../utils/phoneNumber';
+import { indexTags, selectEntry } from './callerIndex';
+import { getNormalizedNumbers } from './contactRecords';
+
+const getGainedNumbers = (contact, previousContact) => {
+  const previousKeys = (previousContact?.numbers ?? []).map(number =>
+    getMatchKey(number.normalized),
+  );
+  return getNormalizedNumbers(contact).filter(
+    normalized => !previousKeys.includes(getMatchKey(normalized)),
+  );
+};
+
+const findInheritedTag = (orphanedEntries, numbers) => {
+  const candidates = numbers.flatMap(normalized => {
+    const entries = orphanedEntries.get(getMatchKey(normalized));
+    return entries ? [selectEntry(entries, normalized)] : [];
+  });
+  return candidates.length > 0 ? selectEntry(candidates, null).tag : undefined;
+};
+
+/**
+ * Carries tags over to the contacts of a sync. A tag stays with its contact id.
+ * Android changes ids when it merges contacts or re-syncs an account, so an
+ * untagged contact that gains a number inherits the tag of a removed contact
+ * with that number, or else the number's own tag.
+ */
+export const mergeTags = ({
+  previousContactsById,
+  contacts,
+  contactTags,
+  numberTags,
+}) => {
+  const currentIds = new Set(contacts.map(contact => contact.id));
+  const orphanedEntries = indexTags(
+    omitBy(contactTags, (_, contactId) => currentIds.has(contactId)),
+    numberTags,
+  );
+  const mergedContactTags = {};
+  const gainedKeys = new Set();
+
+  for (const contact of contacts) {
+    const previousContact = previousContactsById.get(contact.id);
+    const gainedNumbers =
+      orphanedEntries.size === 0 || previousContact === contact
+        ? []
+        : getGainedNumbers(contact, previousContact);
+    gainedNumbers.forEach(number => gainedKeys.add(getMatchKey(number)));
+    const tag =
+      contactTags[contact.id]?.tag ??
+      findInheritedTag(orphanedEntries, gainedNumbers);
+    if (tag) {
+      const numbers = getNormalizedNumbers(contact);
+      mergedContactTags[contact.id] = { tag, numbers };
+    }
+  }
+
+  return {
+    contactTags: mergedContactTags,
+    numberTags: omitBy(numberTags, (_, normalized) =>
+      gainedKeys.has(getMatchKey(normalized)),
+    ),
+  };
+};

@@ -1,0 +1,40 @@
+import { createServiceError } from '../device/serviceError';
+
+/** Injected failures, by a method's qualified name, such as 'storage.setMany'. */
+export const createFaults = (device, methodNames) => {
+  const faultsByMethod = new Map();
+
+  const failMethod = (name, { isOnce = false, code = 'simulated' } = {}) => {
+    if (!methodNames.includes(name)) {
+      throw new Error(`No service method is named "${name}".`);
+    }
+    faultsByMethod.set(name, { isOnce, code });
+    device.notifyChange();
+  };
+
+  const restoreMethod = name => {
+    faultsByMethod.delete(name);
+    device.notifyChange();
+  };
+
+  const throwIfFailing = name => {
+    const fault = faultsByMethod.get(name);
+    if (!fault) {
+      return;
+    }
+    if (fault.isOnce) {
+      faultsByMethod.delete(name);
+    }
+    throw createServiceError(fault.code, `Simulated failure of ${name}.`);
+  };
+
+  return {
+    throwIfFailing,
+    controls: {
+      failMethod,
+      restoreMethod,
+      getFailingMethods: () => [...faultsByMethod.keys()],
+      getMethodNames: () => methodNames,
+    },
+  };
+};

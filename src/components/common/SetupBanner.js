@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { ROUTES } from '../../constants/routes';
+import {
+  selectIsGranted,
+  selectMissingRequirement,
+} from '../../store/deviceStore';
+import { useDeviceStore } from '../../store/StoreProvider';
+import { Banner } from './Banner';
+
+const NOTICES = {
+  dialerRole: {
+    title: 'Screening is off',
+    message: 'Make Ringfence your default phone app',
+  },
+  contacts: {
+    title: 'Contacts permission is missing',
+    message: 'Allow it to know who is calling',
+  },
+  phone: {
+    title: 'Phone permission is missing',
+    message: 'Allow it to place calls',
+  },
+  callLog: {
+    title: 'Call Log permission is missing',
+    message: 'Allow it to list your recents',
+  },
+};
+
+/** Names the most serious missing requirement, and returns to Onboarding. */
+export const SetupBanner = ({ style }) => {
+  const navigation = useNavigation();
+  const hasRole = useDeviceStore(selectIsGranted('dialerRole'));
+  const requirement = useDeviceStore(selectMissingRequirement);
+  if (requirement === null) {
+    return null;
+  }
+  return (
+    <Banner
+      {...NOTICES[hasRole ? requirement : 'dialerRole']}
+      onPress={() => navigation.navigate(ROUTES.setup)}
+      style={style}
+    />
+  );
+};

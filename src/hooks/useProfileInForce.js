@@ -1,0 +1,20 @@
+import {
+  findNextChange,
+  resolveProfileInForce,
+} from '../screening/profileInForce';
+import { getEnabledRules } from '../screening/snapshot';
+import { useDataStore, useDeviceStore } from '../store/StoreProvider';
+import { useNow, useRenderAt } from './useNow';
+
+/** Returns the `ProfileInForce`, with `nextChange` and `now`, and keeps it current. */
+export const useProfileInForce = () => {
+  const now = useNow();
+  const inputs = {
+    choices: useDataStore(state => state.profile),
+    rules: getEnabledRules(useDataStore(state => state.schedule)),
+    lastEmergencyCallAt: useDeviceStore(state => state.lastEmergencyCallAt),
+  };
+  const profileInForce = resolveProfileInForce(inputs, now);
+  useRenderAt(profileInForce.endsAt);
+  return { ...profileInForce, nextChange: findNextChange(inputs, now), now };
+};

@@ -1,0 +1,10 @@
+import { selectHasDualSim } from '../store/deviceStore';
+import { useDeviceStore } from '../store/StoreProvider';
+
+export const formatSimName = simSlot => `SIM ${simSlot + 1}`;
+
+/** Returns "SIM 1" or "SIM 2"; null for an unknown slot or a phone with one SIM. */
+export const useSimLabel = simSlot =>
+  useDeviceStore(selectHasDualSim) && simSlot !== null
+    ? formatSimName(simSlot)
+    : null;

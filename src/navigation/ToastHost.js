@@ -1,0 +1,45 @@
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS, SIZE } from '../constants/layout';
+import { useDeviceStore, useToastStore } from '../store/StoreProvider';
+
+const MESSAGE_DURATION_MS = 4000;
+const ACTION_DURATION_MS = 8000;
+
+/** `isAtTop` keeps the toast off the Call, Answer and End buttons. */
+export const ToastHost = ({ isAtTop }) => {
+  const insets = useSafeAreaInsets();
+  const toast = useToastStore(state => state.toast);
+  const dismissToast = useToastStore(state => state.dismissToast);
+  const isLocked = useDeviceStore(state => state.isLocked);
+
+  // A toast can name a caller or undo a tag, so none may reach the lock screen.
+  useEffect(() => {
+    if (isLocked) {
+      dismissToast();
+    }
+  }, [isLocked, dismissToast]);
+
+  if (toast === null) {
+    return null;
+  }
+  return (
+    <Snackbar
+      key={toast.id}
+      visible
+      action={toast.action}
+      duration={toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
+      onDismiss={dismissToast}
+      wrapperStyle={isAtTop ? { top: insets.top } : { bottom: SIZE.tabBar }}
+      style={styles.toast}
+    >
+      {toast.message}
+    </Snackbar>
+  );
+};
+
+const styles = StyleSheet.create({
+  toast: { borderRadius: RADIUS.control },
+});

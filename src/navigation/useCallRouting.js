@@ -1,0 +1,33 @@
+import { StackActions } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { Keyboard } from 'react-native';
+import { ROUTES } from '../constants/routes';
+import { useCallStore, useDeviceStore } from '../store/StoreProvider';
+
+/**
+ * Opens the call screen for each new call and on a locked phone, and closes it
+ * after the last call.
+ */
+export const useCallRouting = (navigationRef, isReady) => {
+  const calls = useCallStore(state => state.calls);
+  const isLocked = useDeviceStore(state => state.isLocked);
+  const previousCalls = useRef([]);
+
+  useEffect(() => {
+    if (!isReady) {
+      return;
+    }
+    const hasNewCall = calls.some(
+      call => !previousCalls.current.some(({ id }) => id === call.id),
+    );
+    previousCalls.current = calls;
+    const isOpen = navigationRef.getCurrentRoute().name === ROUTES.call;
+
+    if (!isOpen && calls.length > 0 && (hasNewCall || isLocked)) {
+      Keyboard.dismiss();
+      navigationRef.navigate(ROUTES.call);
+    } else if (isOpen && calls.length === 0) {
+      navigationRef.dispatch(StackActions.pop());
+    }
+  }, [navigationRef, isReady, calls, isLocked]);
+};

@@ -24,7 +24,6 @@ const createStorageControls = (device, storedValues) => {
 };
 
 const createRecordReaders = ({ state, records }) => ({
-  getDeviceState: () => ({ ...state }),
   getClipboard: () => state.clipboard,
   getPlacedCalls: () => [...records.placedCalls],
   getDtmfTones: () => [...records.dtmfTones],

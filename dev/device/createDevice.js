@@ -36,6 +36,7 @@ const DEFAULT_STATE = {
     canMute: true,
   },
   isAutoAnswerEnabled: true,
+  nextCallFailure: null,
   colorScheme: 'system',
   navigationBarStyle: 'light',
   clipboard: null,

@@ -12,15 +12,13 @@ const REGIONAL_EMERGENCY_NUMBERS = {
   GB: ['999'],
   JP: ['110', '118', '119'],
 };
-const NO_SERVICE = {
+export const NO_SERVICE = {
   code: 'error',
   description: 'Mobile network not available.',
 };
 
 /** Outgoing calls. */
 export const createDialer = ({ device, calls, lifecycle, engine }) => {
-  let nextFailure = null;
-
   const isEmergencyNumber = number =>
     [
       ...EMERGENCY_NUMBERS,
@@ -34,8 +32,9 @@ export const createDialer = ({ device, calls, lifecycle, engine }) => {
   };
 
   const awaitRemoteAnswer = call => {
-    const failure = device.state.sims.length === 0 ? NO_SERVICE : nextFailure;
-    nextFailure = null;
+    const { sims, nextCallFailure } = device.state;
+    const failure = sims.length === 0 ? NO_SERVICE : nextCallFailure;
+    device.update({ nextCallFailure: null });
     if (failure) {
       lifecycle.disconnectCall(call, failure.code, failure.description);
       return;
@@ -119,8 +118,7 @@ export const createDialer = ({ device, calls, lifecycle, engine }) => {
     callVoicemail,
     startOutgoingCall,
     dialOnSim,
-    failNextCall: (disconnectCause = NO_SERVICE) => {
-      nextFailure = disconnectCause;
-    },
+    failNextCall: (nextCallFailure = NO_SERVICE) =>
+      device.update({ nextCallFailure }),
   };
 };

@@ -67,6 +67,10 @@ export const createRemoteControls = parts => {
       activity.requestLaunch({
         type: ['incoming', 'ongoing'].includes(type) ? 'call' : 'recents',
       }),
+    getDeviceState: () => ({
+      ...device.state,
+      lastEmergencyCallAt: engine.getLastEmergencyCallAt(),
+    }),
     getCalls: calls.getDeviceCalls,
     getAudioState: audio.getState,
     getCallLog: callLog.getEntries,

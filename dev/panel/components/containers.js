@@ -1,0 +1,27 @@
+import { Icon } from './Icon';
+
+export const Card = ({ title, aside, children }) => (
+  <section className="card" aria-label={title}>
+    <header>
+      <h2>{title}</h2>
+      {aside}
+    </header>
+    {children}
+  </section>
+);
+
+export const FoldedSection = ({ icon, title, summary, children }) => (
+  <details className="folded">
+    <summary>
+      <span className="disc">
+        <Icon name={icon} />
+      </span>
+      <span className="lines">
+        <strong>{title}</strong>
+        <span className="hint">{summary}</span>
+      </span>
+      <Icon name="chevron-down" size={20} />
+    </summary>
+    <div className="folded-content">{children}</div>
+  </details>
+);

@@ -1,0 +1,10 @@
+import { format } from 'date-fns/format';
+
+export const formatClockTime = simulator =>
+  format(
+    simulator.getTime(),
+    simulator.getDeviceState().is24HourFormat ? 'HH:mm' : 'h:mm a',
+  );
+
+export const formatClockDate = simulator =>
+  format(simulator.getTime(), 'EEEE, MMMM d');

@@ -1,4 +1,5 @@
 import {
+  PhoneNumber,
   formatIncompletePhoneNumber,
   isSupportedCountry,
   parseDigits,
@@ -16,6 +17,10 @@ const SERVICE_CODE_CHARACTER = /[*#]/;
 
 const getParserRegion = regionCode =>
   isSupportedCountry(regionCode ?? '') ? regionCode : undefined;
+
+// Checks the lengths of the calling code, as Kotlin's libphonenumber does. Those
+// of `parsed.country` differ: Canada's accept a number without its area code.
+const hasPossibleLength = parsed => new PhoneNumber(parsed.number).isPossible();
 
 /**
  * Returns the E.164 form of `raw`, its digits if it is not a possible number in
@@ -38,7 +43,7 @@ export const normalizeNumber = (raw, regionCode) => {
     digits,
     getParserRegion(regionCode),
   );
-  return parsed?.isPossible() ? parsed.number : digits;
+  return parsed && hasPossibleLength(parsed) ? parsed.number : digits;
 };
 
 export const hasSuffix = normalized =>

@@ -1,8 +1,10 @@
 // Compiles the Kotlin core and runs its JUnit tests. An argument keeps only the
 // test classes whose qualified name contains it: npm run test:kotlin -- Journal
+require('@babel/register');
 const { spawnSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
+const { writeKotlinFixtures } = require('../test/parity/kotlinFixtures');
 const {
   ROOT_DIRECTORY,
   compileWithCore,
@@ -20,6 +22,7 @@ const findTestClasses = nameFilter =>
     .sort();
 
 const runTests = (testClasses, buildDirectory) => {
+  writeKotlinFixtures(buildDirectory);
   const classpath = compileWithCore({
     sourceDirectory: TEST_DIRECTORY,
     buildDirectory,
@@ -27,7 +30,13 @@ const runTests = (testClasses, buildDirectory) => {
   });
   const { status } = spawnSync(
     'java',
-    ['-classpath', classpath, 'org.junit.runner.JUnitCore', ...testClasses],
+    [
+      `-Dringfence.fixtureDirectory=${buildDirectory}`,
+      '-classpath',
+      classpath,
+      'org.junit.runner.JUnitCore',
+      ...testClasses,
+    ],
     { stdio: 'inherit' },
   );
   return status ?? 1;

@@ -9,7 +9,7 @@
   </head>
   <body>
     <div id="app"></div>
-    <div id="simulator">
+    <div id="simulator-root">
       <p class="sim page-loading">Loading the preview…</p>
     </div>
     <!-- scripts -->

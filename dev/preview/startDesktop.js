@@ -3,7 +3,7 @@ import { Desktop } from '../panel/Desktop';
 
 /** Draws the phone's frame and the panel. The frame sets `window.simulator`. */
 export const startDesktop = () => {
-  const root = createRoot(document.getElementById('simulator'));
+  const root = createRoot(document.getElementById('simulator-root'));
   const render = () => root.render(<Desktop simulator={window.simulator} />);
   window.addEventListener('simulatorready', render);
   render();

@@ -20,7 +20,7 @@ const mountApp = services => {
 /** Runs the simulator and the app in this window. */
 export const startPhone = async ({ isInPhoneFrame }) => {
   const parameters = new URLSearchParams(window.location.search);
-  const root = createRoot(document.getElementById('simulator'));
+  const root = createRoot(document.getElementById('simulator-root'));
   let device;
   try {
     device = await createSimulator({

@@ -1,14 +1,14 @@
 import { v4 as createUuid } from 'uuid';
+import { EMERGENCY_PERIOD_MS } from '../../src/constants/limits';
 import { resolveProfileInForce } from '../../src/screening/profileInForce';
-import { lookUpTag } from '../../src/screening/snapshot';
+import { lookUpTag, SNAPSHOT_VERSION } from '../../src/screening/snapshot';
 import { getMatchKey, normalizeNumber } from '../../src/utils/phoneNumber';
 
 export const SAME_CALL_TOLERANCE_MS = 1000;
 
-const SNAPSHOT_VERSION = 1;
 const BYPASS_WINDOW_MS = 180_000;
 const MAX_JOURNAL_EVENTS = 5000;
-const MAX_RECENT_DECISIONS = 64;
+const MAX_RECENT_CALLS = 64;
 
 const parseSnapshotFile = (json, requiredFields) => {
   try {
@@ -29,12 +29,18 @@ const getExemption = (isEmergencyNumber, profileSource) => {
   return profileSource === 'emergency' ? 'emergencyPeriod' : null;
 };
 
+const toResult = (event, isNewEvent) => ({
+  decision: event?.decision ?? 'allowed',
+  event,
+  isNewEvent,
+});
+
 /** The JavaScript twin of the Kotlin core. Times are epoch milliseconds. */
 export const createFakeScreeningEngine = () => {
   let policy = null;
   let tagTable = null;
   let journal = [];
-  let recentDecisions = [];
+  let recentCalls = [];
   let lastEmergencyCallAt = null;
   const windowStartsByMatchKey = new Map();
 
@@ -85,29 +91,29 @@ export const createFakeScreeningEngine = () => {
     };
   };
 
+  const openBypassWindow = (normalized, time) => {
+    const matchKey = getMatchKey(normalized);
+    windowStartsByMatchKey.delete(matchKey);
+    windowStartsByMatchKey.set(matchKey, time);
+    if (windowStartsByMatchKey.size > MAX_RECENT_CALLS) {
+      const [oldestKey] = windowStartsByMatchKey.keys();
+      windowStartsByMatchKey.delete(oldestKey);
+    }
+  };
+
   const recordEvent = (event, createdAt) => {
     journal.push(event);
     if (journal.length > MAX_JOURNAL_EVENTS) {
       journal.shift();
     }
-    recentDecisions = [...recentDecisions, { event, createdAt }].slice(
-      -MAX_RECENT_DECISIONS,
-    );
     const opensWindow =
       event.decision === 'rejected' &&
       event.normalized !== '' &&
       !isBypassWindowOpen(event.normalized, createdAt);
     if (opensWindow) {
-      windowStartsByMatchKey.set(getMatchKey(event.normalized), createdAt);
+      openBypassWindow(event.normalized, createdAt);
     }
   };
-
-  const findEarlierEvent = (normalized, createdAt) =>
-    recentDecisions.find(
-      recent =>
-        recent.event.normalized === normalized &&
-        Math.abs(recent.createdAt - createdAt) <= SAME_CALL_TOLERANCE_MS,
-    )?.event;
 
   /**
    * Returns `{ decision, event, isNewEvent }`. `event` is null without a usable
@@ -116,16 +122,34 @@ export const createFakeScreeningEngine = () => {
    * @param {{ number: ?string, createdAt: number, simSlot?: ?number, isEmergencyNumber?: boolean }} call
    */
   const screenCall = call => {
-    if (!policy || !tagTable) {
-      return { decision: 'allowed', event: null, isNewEvent: false };
+    const { createdAt } = call;
+    const normalized = normalizeNumber(call.number, policy?.regionCode);
+    const earlierCall = recentCalls.findLast(
+      recent =>
+        recent.normalized === normalized &&
+        Math.abs(recent.createdAt - createdAt) <= SAME_CALL_TOLERANCE_MS,
+    );
+    if (earlierCall) {
+      return toResult(earlierCall.event, false);
     }
-    const normalized = normalizeNumber(call.number, policy.regionCode);
-    const earlierEvent = findEarlierEvent(normalized, call.createdAt);
-    const event = earlierEvent ?? createEvent(normalized, call);
-    if (!earlierEvent) {
-      recordEvent(event, call.createdAt);
+    const event = policy && tagTable ? createEvent(normalized, call) : null;
+    recentCalls = [...recentCalls, { normalized, createdAt, event }].slice(
+      -MAX_RECENT_CALLS,
+    );
+    if (event) {
+      recordEvent(event, createdAt);
     }
-    return { decision: event.decision, event, isNewEvent: !earlierEvent };
+    return toResult(event, event !== null);
+  };
+
+  // A stored time far in the future comes from a wrong clock, and is replaced.
+  const recordEmergencyCall = time => {
+    const isStoredTimeLater =
+      lastEmergencyCallAt > time &&
+      lastEmergencyCallAt <= time + EMERGENCY_PERIOD_MS;
+    if (!isStoredTimeLater) {
+      lastEmergencyCallAt = time;
+    }
   };
 
   return {
@@ -148,12 +172,10 @@ export const createFakeScreeningEngine = () => {
       policy = null;
       tagTable = null;
       journal = [];
-      recentDecisions = [];
+      recentCalls = [];
       windowStartsByMatchKey.clear();
     },
-    recordEmergencyCall: time => {
-      lastEmergencyCallAt = time;
-    },
+    recordEmergencyCall,
     getLastEmergencyCallAt: () => lastEmergencyCallAt,
     getSnapshot: () => ({ policy, tagTable }),
   };

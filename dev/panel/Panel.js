@@ -35,7 +35,7 @@ export const Panel = ({ simulator }) => {
         <div className="lines">
           <h1>Ringfence simulator</h1>
           <p className="hint">
-            The real app on a simulated phone. Pick a profile, then ring it.
+            Set up the app, pick a profile, then ring the phone from here.
           </p>
         </div>
         <label className="inline hint">

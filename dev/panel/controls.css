@@ -72,6 +72,20 @@
   border-radius: 10px;
 }
 
+select.input {
+  padding-right: 28px;
+  background-image: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' width='10' height='6'%3E%3Cpath d='m1 1 4 4 4-4' fill='none' stroke='%238f8a97' stroke-width='1.6'/%3E%3C/svg%3E");
+  background-position: right 10px center;
+  background-repeat: no-repeat;
+  text-overflow: ellipsis;
+  appearance: none;
+  cursor: pointer;
+}
+
+.input::placeholder {
+  color: var(--secondary);
+}
+
 .button {
   display: inline-flex;
   flex: none;

@@ -22,7 +22,7 @@
   min-height: 0;
   border: solid #0c0b0d;
   border-width: 18px 9px;
-  border-radius: 36px / 44px;
+  border-radius: 38px;
   background: #0c0b0d;
   box-shadow:
     0 0 0 2px light-dark(#8f8a97, #46424c),
@@ -33,7 +33,7 @@
   height: 28px;
   border-color: transparent;
   color: var(--secondary);
-  background: var(--backdrop);
+  background-color: var(--backdrop);
   font-size: 13px;
 }
 
@@ -157,7 +157,7 @@
   overflow-wrap: anywhere;
 }
 
-/* It stays within the 8 px that every screen leaves free at its top edge. */
+/* Thin, so that it stays above the controls of the app's headers. */
 .drawer-handle {
   position: fixed;
   top: 0;
@@ -193,4 +193,14 @@
 
 .drawer-footer .button {
   height: 44px;
+}
+
+@media (max-width: 360px) {
+  .panel {
+    padding-inline: 8px;
+  }
+
+  .tile:has(.badge) > .disc {
+    display: none;
+  }
 }

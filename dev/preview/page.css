@@ -55,8 +55,8 @@ body {
 .sim {
   color: var(--text);
   font:
-    14px/1.4 system-ui,
-    Roboto,
+    14px/1.4 Roboto,
+    system-ui,
     sans-serif;
 }
 

@@ -127,7 +127,7 @@ export const createFakeScreeningEngine = () => {
     const earlierCall = recentCalls.findLast(
       recent =>
         recent.normalized === normalized &&
-        Math.abs(recent.createdAt - createdAt) <= SAME_CALL_TOLERANCE_MS,
+        Math.abs(recent.createdAt - createdAt) < SAME_CALL_TOLERANCE_MS,
     );
     if (earlierCall) {
       return toResult(earlierCall.event, false);

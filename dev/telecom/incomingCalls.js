@@ -10,12 +10,12 @@ export const createCallReceiver = parts => {
   const { device, engine, lifecycle, dialer, callLog, notifications } = parts;
   const lastDeliveryByNumber = new Map();
 
-  // The engine takes two deliveries within a second for one call.
+  // The engine takes two deliveries under a second apart for one call.
   const advancePastPreviousCall = normalized => {
     const elapsedMs =
       device.clock.now() - (lastDeliveryByNumber.get(normalized) ?? -Infinity);
-    if (Math.abs(elapsedMs) <= SAME_CALL_TOLERANCE_MS) {
-      device.clock.advance(SAME_CALL_TOLERANCE_MS + 1 - elapsedMs);
+    if (Math.abs(elapsedMs) < SAME_CALL_TOLERANCE_MS) {
+      device.clock.advance(SAME_CALL_TOLERANCE_MS - elapsedMs);
     }
   };
 

@@ -104,7 +104,7 @@ export const RingCard = ({ simulator }) => {
     <Card
       title="Ring the phone as…"
       aside={
-        <span className={`badge ${profile ? 'danger' : 'warning'}`}>
+        <span className={`badge ${profile ? 'slate' : 'warning'}`}>
           {profile ? `Profile: ${profile.name}` : 'Not screening'}
         </span>
       }

@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 
+/** The simulated time, in the phone's 12-hour or 24-hour format. */
 export const formatClockTime = simulator =>
   format(
     simulator.getTime(),

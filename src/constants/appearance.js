@@ -22,3 +22,14 @@ export const TAG_APPEARANCE = {
   },
   untagged: { label: 'None' },
 };
+
+/** By the `kind` of a HistoryRow. `isAlert` colors the words as well as the icon. */
+export const CALL_KIND_APPEARANCE = {
+  incoming: { icon: 'call-received', color: 'whitelist' },
+  rang: { icon: 'call-received', color: 'whitelist' },
+  outgoing: { icon: 'call-made', color: 'secondaryText' },
+  missed: { icon: 'call-missed', color: 'primary', isAlert: true },
+  rejected: { icon: 'shield-remove', color: 'primary', isAlert: true },
+  declined: { icon: 'phone-hangup', color: 'secondaryText' },
+  blocked: { icon: 'cancel', color: 'secondaryText' },
+};

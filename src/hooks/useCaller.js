@@ -1,13 +1,18 @@
 import { useMemo } from 'react';
 import { getCallerIndex, identifyCaller } from '../screening/callerIndex';
 import { useDataStore, useDeviceStore } from '../store/StoreProvider';
-import { formatNumber, normalizeNumber } from '../utils/phoneNumber';
+import {
+  formatNumber,
+  isServiceCode,
+  normalizeNumber,
+} from '../utils/phoneNumber';
 
 export const useRegionCode = () => useDeviceStore(state => state.regionCode);
 
 /**
  * Describes the owner of `number`, which may be raw or normalized. `name` is
- * null for an unsaved number; `title` is what a row or a screen shows first.
+ * null for an unsaved number; `title` is what a row or a screen shows first;
+ * `avatar` holds the Avatar props.
  */
 export const useCaller = (number, fallbackName = null) => {
   const regionCode = useRegionCode();
@@ -16,7 +21,7 @@ export const useCaller = (number, fallbackName = null) => {
   return useMemo(() => {
     const normalized = normalizeNumber(number, regionCode);
     const { contact, label, tag } = identifyCaller(callerIndex, normalized);
-    const isWithheld = normalized === '';
+    const isWithheld = normalized === '' && !isServiceCode(number);
     const name = contact?.displayName || fallbackName || null;
     const formattedNumber = isWithheld ? '' : formatNumber(number, regionCode);
     const title = name ?? (isWithheld ? 'Private number' : formattedNumber);
@@ -24,11 +29,17 @@ export const useCaller = (number, fallbackName = null) => {
       normalized,
       formattedNumber,
       isWithheld,
+      canBeTagged: normalized !== '' && !isServiceCode(number),
       contact,
       name,
       title,
       label,
       tag,
+      avatar: {
+        name,
+        photoUri: contact?.photoUri,
+        icon: isWithheld ? 'incognito' : 'account',
+      },
     };
   }, [number, fallbackName, regionCode, callerIndex]);
 };

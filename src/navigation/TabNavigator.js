@@ -3,7 +3,7 @@ import { TABS } from '../constants/routes';
 import { ContactsScreen } from '../features/contacts/screens/ContactsScreen';
 import { DashboardScreen } from '../features/dashboard/screens/DashboardScreen';
 import { KeypadScreen } from '../features/keypad/screens/KeypadScreen';
-import { useUnseenCallCount } from '../features/recents/hooks/useUnseenCallCount';
+import { useUnseenCallCount } from '../features/recents/useUnseenCallCount';
 import { RecentsScreen } from '../features/recents/screens/RecentsScreen';
 import { ScheduleScreen } from '../features/schedule/screens/ScheduleScreen';
 import { ScreenErrorBoundary } from './ScreenErrorBoundary';

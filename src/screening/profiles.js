@@ -1,3 +1,5 @@
+import { formatList } from '../utils/text';
+
 /**
  * @typedef {'available' | 'meeting' | 'focus' | 'blacklistOnly' | 'blockAll'} ProfileId
  * @typedef {'whitelist' | 'blacklist' | 'untagged'} CallerTag
@@ -48,7 +50,7 @@ export const describeRingingProfiles = callerTag => {
     .map(profile => profile.name);
   return names.length === 1
     ? `Rings only in ${names[0]}`
-    : `Rings in ${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
+    : `Rings in ${formatList(names)}`;
 };
 
 /** Whether the profile admits only tags that no caller has. */

@@ -11,7 +11,7 @@ const NOON_MINUTE = 12 * 60;
 export const isOvernight = rule => rule.endMinute < rule.startMinute;
 
 /** Returns the local time `minuteOfDay`, `dayOffset` days after the day of `now`. */
-export const getLocalTime = (now, dayOffset, minuteOfDay) => {
+const getLocalTime = (now, dayOffset, minuteOfDay) => {
   const today = new Date(now);
   return new Date(
     today.getFullYear(),
@@ -20,6 +20,17 @@ export const getLocalTime = (now, dayOffset, minuteOfDay) => {
     0,
     minuteOfDay,
   );
+};
+
+export const getMinuteOfDay = time => {
+  const date = new Date(time);
+  return date.getHours() * 60 + date.getMinutes();
+};
+
+/** Returns the first instant after `now` at which the local time is `minuteOfDay`. */
+export const getNextLocalTime = (now, minuteOfDay) => {
+  const today = getLocalTime(now, 0, minuteOfDay).getTime();
+  return today > now ? today : getLocalTime(now, 1, minuteOfDay).getTime();
 };
 
 /** Lists the occurrences that start between two day offsets, inclusive. */

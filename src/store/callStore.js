@@ -3,6 +3,18 @@ import { createStore } from 'zustand';
 /** How long a call stays listed after it ends, so that its screen can say why. */
 const ENDED_CALL_DISPLAY_MS = 1500;
 
+const FAILURE_MESSAGES = {
+  busy: 'The line is busy.',
+  restricted: 'Your SIM or carrier doesn’t allow this call.',
+  error: 'The call failed. Check your signal and try again.',
+};
+
+/** Returns why the call failed, in the system's words if it gave any, or null. */
+const describeCallFailure = ({ disconnectCause }) => {
+  const message = FAILURE_MESSAGES[disconnectCause?.code];
+  return message ? disconnectCause.description || message : null;
+};
+
 export const selectHasCalls = state => state.calls.length > 0;
 
 export const selectHasLiveCalls = state =>
@@ -11,7 +23,7 @@ export const selectHasLiveCalls = state =>
 /** The calls in progress. Only native events change them; actions send commands. */
 export const createCallStore = ({ telecom, clock }, { toastStore }) =>
   createStore((set, get) => {
-    const { runWithToast } = toastStore.getState();
+    const { runWithToast, showToast } = toastStore.getState();
     let eventCount = 0;
 
     const createCommand =
@@ -46,12 +58,18 @@ export const createCallStore = ({ telecom, clock }, { toastStore }) =>
     return {
       /** `Call` objects as in docs/bridge.md, oldest first. */
       calls: [],
+      endedCallCount: 0,
       audio: { isMuted: false, route: 'earpiece', availableRoutes: [] },
 
       refreshCalls: createCommand(readCalls, 'check for calls'),
       handleCallChanged: upsertCall,
       handleCallRemoved: call => {
         upsertCall({ ...call, state: 'disconnected' });
+        set({ endedCallCount: get().endedCallCount + 1 });
+        const failureMessage = describeCallFailure(call);
+        if (failureMessage) {
+          showToast(failureMessage);
+        }
         clock.setTimer(
           () => set({ calls: get().calls.filter(({ id }) => id !== call.id) }),
           ENDED_CALL_DISPLAY_MS,

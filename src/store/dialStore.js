@@ -1,4 +1,5 @@
 import { createStore } from 'zustand';
+import { isServiceCode } from '../utils/phoneNumber';
 import { selectIsGranted } from './deviceStore';
 
 const FAILURE_MESSAGES = {
@@ -6,6 +7,9 @@ const FAILURE_MESSAGES = {
   sim_unavailable: 'That SIM isn’t available. Check it and try again.',
   call_failed: 'Couldn’t place the call. Try again.',
 };
+
+/** A repeat of a request within this time, with no call ended since, is a double tap. */
+const DOUBLE_TAP_MS = 1000;
 
 /** Returns the slot to dial with, null for the system's choice, or 'ask'. */
 export const chooseSimSlot = (simSlots, defaultSim) => {
@@ -15,59 +19,116 @@ export const chooseSimSlot = (simSlots, defaultSim) => {
   return simSlots.some(({ slot }) => slot === defaultSim) ? defaultSim : 'ask';
 };
 
-/** The one dialing path: emergency check, permission, SIM choice, then the call. */
+/**
+ * The one dialing path: emergency check, permission, SIM choice, then the call.
+ * `dialNumber` and `dialVoicemail` resolve to whether the call was placed.
+ */
 export const createDialStore = (
-  { telecom },
-  { toastStore, deviceStore, dataStore },
+  { telecom, clock },
+  { toastStore, deviceStore, dataStore, callStore, callLogStore },
 ) =>
   createStore((set, get) => {
     const { showToast } = toastStore.getState();
+    let lastRequest = null;
+    let resolveSimChoice = () => {};
 
-    const startCall = async ({ number, isVoicemail }, simSlot) => {
-      try {
-        await (isVoicemail
-          ? telecom.callVoicemail(simSlot)
-          : telecom.placeCall(number, simSlot));
-      } catch (error) {
-        showToast(FAILURE_MESSAGES[error.code] ?? FAILURE_MESSAGES.call_failed);
-      }
-    };
+    // A failed check counts as an emergency, because `placeCall` checks again.
+    const isEmergencyNumber = number =>
+      telecom.isEmergencyNumber(number).catch(() => true);
 
-    const dial = async request => {
-      if (
-        !request.isVoicemail &&
-        (await telecom.isEmergencyNumber(request.number))
-      ) {
-        await startCall(request, null);
-        return;
+    const isDoubleTap = request =>
+      lastRequest?.number === request.number &&
+      Math.abs(clock.now() - lastRequest.requestedAt) < DOUBLE_TAP_MS &&
+      lastRequest.endedCallCount === callStore.getState().endedCallCount;
+
+    const askForSim = request =>
+      new Promise(resolve => {
+        resolveSimChoice = resolve;
+        set({ pendingRequest: request });
+      });
+
+    /** Resolves to a slot, null for the system's choice, or 'canceled'. */
+    const resolveSimSlot = async request => {
+      if (!request.isVoicemail && (await isEmergencyNumber(request.number))) {
+        return null;
       }
       if (!selectIsGranted('phone')(deviceStore.getState())) {
-        showToast(FAILURE_MESSAGES.permission_denied);
-        return;
+        const { requestAccess } = deviceStore.getState();
+        showToast(FAILURE_MESSAGES.permission_denied, {
+          label: 'Grant',
+          onPress: () => requestAccess('phone'),
+        });
+        return 'canceled';
       }
       await deviceStore.getState().refreshSimSlots();
       const simSlot = chooseSimSlot(
         deviceStore.getState().simSlots,
         dataStore.getState().settings.defaultSim,
       );
-      if (simSlot === 'ask') {
-        set({ pendingRequest: request });
-      } else {
-        await startCall(request, simSlot);
+      return simSlot === 'ask' ? askForSim(request) : simSlot;
+    };
+
+    const placeCall = async request => {
+      const simSlot = await resolveSimSlot(request);
+      if (simSlot === 'canceled') {
+        return false;
+      }
+      try {
+        await (request.isVoicemail
+          ? telecom.callVoicemail(simSlot)
+          : telecom.placeCall(request.number, simSlot));
+        return true;
+      } catch (error) {
+        showToast(FAILURE_MESSAGES[error.code] ?? FAILURE_MESSAGES.call_failed);
+        return false;
       }
     };
 
-    return {
-      /** The call that awaits a SIM choice. */
-      pendingRequest: null,
+    const dialRequest = async request => {
+      if (isDoubleTap(request)) {
+        return false;
+      }
+      const { endedCallCount } = callStore.getState();
+      lastRequest = { ...request, requestedAt: clock.now(), endedCallCount };
+      const isPlaced = await placeCall(request);
+      if (!isPlaced) {
+        lastRequest = null;
+      }
+      return isPlaced;
+    };
 
-      dialNumber: number => dial({ number, isVoicemail: false }),
-      dialVoicemail: () => dial({ number: '', isVoicemail: true }),
-      confirmSimChoice: simSlot => {
-        const request = get().pendingRequest;
-        set({ pendingRequest: null });
-        return startCall(request, simSlot);
+    return {
+      /** `{ number, isVoicemail }` of the call that awaits a SIM choice. */
+      pendingRequest: null,
+      /** Stands in for the call log while it cannot be read. */
+      lastDialedNumber: '',
+
+      isEmergencyNumber,
+
+      dialNumber: async number => {
+        const isPlaced = await dialRequest({ number, isVoicemail: false });
+        // A service code can hold a PIN.
+        if (isPlaced && !isServiceCode(number)) {
+          set({ lastDialedNumber: number });
+        }
+        return isPlaced;
       },
-      cancelSimChoice: () => set({ pendingRequest: null }),
+
+      dialVoicemail: () => dialRequest({ number: '', isVoicemail: true }),
+
+      /** `choice` is a slot or 'canceled'. */
+      submitSimChoice: choice => {
+        set({ pendingRequest: null });
+        resolveSimChoice(choice);
+      },
+
+      /** Resolves to '' if there is none. */
+      readLastDialedNumber: async () => {
+        const [entry] = await callLogStore
+          .getState()
+          .readCallLog({ limit: 1, type: 'outgoing' })
+          .catch(() => []);
+        return entry?.number ?? get().lastDialedNumber;
+      },
     };
   });

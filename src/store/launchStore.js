@@ -1,5 +1,5 @@
 import { createStore } from 'zustand';
-import { selectMissingRequirement } from './deviceStore';
+import { selectIsGranted, selectMissingRequirement } from './deviceStore';
 
 const needsOnboarding = ({ settings, unreadableNames }, deviceState) => {
   if (settings.onboardingSkipped || unreadableNames.includes('settings')) {
@@ -41,6 +41,10 @@ export const createLaunchStore = (
       }
       set({ phase: 'tabs' });
       data.syncContacts();
+      const device = deviceStore.getState();
+      if (!isSkipped && !selectIsGranted('notifications')(device)) {
+        await device.requestAccess('notifications');
+      }
     },
 
     openOnboarding: () => set({ phase: 'onboarding' }),

@@ -1,3 +1,5 @@
+import { selectIsGranted } from './deviceStore';
+
 /**
  * Loads the stores and keeps them current. Returns `launch`, a promise of the
  * launch work, and `stop`, which removes every listener.
@@ -42,6 +44,18 @@ export const startStores = ({ telecom, system }, stores) => {
     await importAndSync();
   };
 
+  const handleAccessChange = (state, previousState) => {
+    const hasContactsAccess = selectIsGranted('contacts');
+    const isLaunched = stores.launchStore.getState().phase !== 'loading';
+    if (
+      isLaunched &&
+      hasContactsAccess(state) &&
+      !hasContactsAccess(previousState)
+    ) {
+      data.syncContactsIfDue();
+    }
+  };
+
   const telecomListeners = {
     callAdded: calls.handleCallChanged,
     callStateChanged: calls.handleCallChanged,
@@ -56,6 +70,7 @@ export const startStores = ({ telecom, system }, stores) => {
   };
   const subscriptions = [
     system.addForegroundListener(resumeApp),
+    { remove: stores.deviceStore.subscribe(handleAccessChange) },
     ...Object.entries(telecomListeners).map(([eventName, listener]) =>
       telecom.addListener(eventName, listener),
     ),

@@ -47,6 +47,9 @@ export const createSystemStore = (
       return result ?? null;
     },
 
+    // A toast on every key press would be worse than a missing tone.
+    playKeyFeedback: key => telecom.playKeyFeedback(key).catch(() => {}),
+
     setColorScheme: theme => system.setColorScheme(theme),
 
     setNavigationBarStyle: style =>

@@ -15,7 +15,7 @@ const POST_DIAL_TAIL = /[,;].*/s;
 const EXTENSION_TAIL = /([^a-z])(?:extension|ext|x)[^a-z]*$/i;
 const SERVICE_CODE_CHARACTER = /[*#]/;
 
-const getParserRegion = regionCode =>
+export const getParserRegion = regionCode =>
   isSupportedCountry(regionCode ?? '') ? regionCode : undefined;
 
 // Checks the lengths of the calling code, as Kotlin's libphonenumber does. Those

@@ -1,9 +1,10 @@
-import { deburr } from 'es-toolkit/string';
+import { deburr, upperFirst } from 'es-toolkit/string';
 
 const LEADING_LETTER = /^\p{L}/u;
+const MAX_INLINE_NAME_LENGTH = 40;
 
 /** Removes case and accents: "Łucja Kjær" becomes "lucja kjaer". */
-export const foldText = text => deburr(text).toLowerCase();
+export const foldText = text => deburr(text).toLowerCase().replaceAll('’', "'");
 
 /** Returns the first character of `text` if it is a letter, else ''. */
 export const getLeadingLetter = text => text.match(LEADING_LETTER)?.[0] ?? '';
@@ -15,6 +16,23 @@ export const getInitials = name => {
     letters.length > 1 ? letters[0] + letters.at(-1) : letters.join('')
   ).toUpperCase();
 };
+
+/** Cuts a name to fit inside a sentence. */
+export const shortenName = name => {
+  const characters = [...name];
+  return characters.length > MAX_INLINE_NAME_LENGTH
+    ? `${characters.slice(0, MAX_INLINE_NAME_LENGTH).join('')}…`
+    : name;
+};
+
+/** Returns "A", "A and B" or "A, B and C". */
+export const formatList = items =>
+  items.length > 1
+    ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`
+    : items.join('');
+
+/** Returns the address book's label of a number as a capitalized word. */
+export const formatNumberLabel = label => upperFirst(label || 'Phone');
 
 export const formatCount = (count, noun) =>
   `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;

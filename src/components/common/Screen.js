@@ -43,7 +43,20 @@ export const ScreenContent = ({ hasBottomInset = false, style, children }) => {
   );
 };
 
+/** Holds a pushed screen's main button below its content, clear of the navigation bar. */
+export const ScreenFooter = ({ children }) => (
+  <View style={[styles.footer, { marginBottom: useSafeAreaInsets().bottom }]}>
+    {children}
+  </View>
+);
+
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  footer: {
+    gap: SPACE.md,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.lg,
+  },
   content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { SPACE } from '../../constants/layout';
+import { SCREEN_MARGIN, SPACE } from '../../constants/layout';
 import { AppText } from './AppText';
 
 export const SectionLabel = ({ children, style }) => (
@@ -13,7 +13,17 @@ export const SectionLabel = ({ children, style }) => (
   </AppText>
 );
 
+/** A SectionLabel in a list whose rows span the screen. */
+export const ListHeading = ({ children }) => (
+  <SectionLabel style={styles.listHeading}>{children}</SectionLabel>
+);
+
 const styles = StyleSheet.create({
+  listHeading: {
+    paddingTop: SPACE.lg,
+    paddingBottom: SPACE.xs,
+    paddingHorizontal: SCREEN_MARGIN + SPACE.xs,
+  },
   label: {
     paddingTop: SPACE.xl,
     paddingBottom: SPACE.sm,

@@ -26,17 +26,18 @@ const NOTICES = {
   },
 };
 
-/** Names the most serious missing requirement, and returns to Onboarding. */
-export const SetupBanner = ({ style }) => {
+/** Names the most serious missing requirement, and returns to Onboarding. `isRoleOnly` ignores the permissions. */
+export const SetupBanner = ({ isRoleOnly = false, style }) => {
   const navigation = useNavigation();
   const hasRole = useDeviceStore(selectIsGranted('dialerRole'));
-  const requirement = useDeviceStore(selectMissingRequirement);
-  if (requirement === null) {
+  const firstMissing = useDeviceStore(selectMissingRequirement);
+  const requirement = hasRole ? firstMissing : 'dialerRole';
+  if (requirement === null || (isRoleOnly && hasRole)) {
     return null;
   }
   return (
     <Banner
-      {...NOTICES[hasRole ? requirement : 'dialerRole']}
+      {...NOTICES[requirement]}
       onPress={() => navigation.navigate(ROUTES.setup)}
       style={style}
     />

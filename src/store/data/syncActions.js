@@ -8,6 +8,7 @@ import {
   sortContacts,
 } from '../../screening/contactRecords';
 import { mergeTags } from '../../screening/tagMerge';
+import { formatCount } from '../../utils/text';
 import { selectIsGranted } from '../deviceStore';
 import { readDeviceContacts } from './readDeviceContacts';
 import { hasUnreadableTags } from './snapshotFiles';
@@ -21,6 +22,7 @@ export const createSyncActions = ({
   services,
   get,
   set,
+  showToast,
   getRegionCode,
   deviceStore,
   commit,
@@ -127,6 +129,16 @@ export const createSyncActions = ({
     hasSyncFailed: false,
 
     syncContacts,
+
+    /** A sync that the owner asked for, which says how it ended. */
+    requestSync: async () => {
+      if (!canReadContacts()) {
+        showToast('Ringfence needs the Contacts permission to sync.');
+      } else if (await syncContacts()) {
+        const contactCount = get().addressBook.contacts.length;
+        showToast(`${formatCount(contactCount, 'contact')} synced`);
+      }
+    },
 
     /** The automatic sync. It waits until the owner has left Onboarding once. */
     syncContactsIfDue: async () => {

@@ -1,0 +1,13 @@
+import { SwitchIndicator } from './SwitchIndicator';
+import { TileRow } from './TileRow';
+
+export const SwitchRow = ({ isOn, onChange, ...rowProps }) => (
+  <TileRow
+    role="switch"
+    aria-checked={isOn}
+    onPress={() => onChange(!isOn)}
+    {...rowProps}
+  >
+    <SwitchIndicator isOn={isOn} />
+  </TileRow>
+);

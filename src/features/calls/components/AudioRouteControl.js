@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { AppIcon } from '../../../components/common/AppIcon';
+import { Sheet, SheetOption } from '../../../components/common/Sheet';
+import { useCallStore } from '../../../store/StoreProvider';
+import { CallControl } from './CallButtons';
+
+const ROUTES = {
+  earpiece: { label: 'Phone', icon: 'phone-in-talk' },
+  speaker: { label: 'Speaker', icon: 'volume-high' },
+  headset: { label: 'Headset', icon: 'headphones' },
+  bluetooth: { label: 'Bluetooth', icon: 'bluetooth-audio' },
+};
+
+/** A speaker switch, or with a headset or Bluetooth device a choice among the routes. */
+export const AudioRouteControl = ({ disabled }) => {
+  const { route, availableRoutes } = useCallStore(state => state.audio);
+  const setSpeakerEnabled = useCallStore(state => state.setSpeakerEnabled);
+  const setAudioRoute = useCallStore(state => state.setAudioRoute);
+  const [isSheetVisible, setSheetVisible] = useState(false);
+  const hasAccessory = ['headset', 'bluetooth'].some(accessory =>
+    availableRoutes.includes(accessory),
+  );
+
+  if (!hasAccessory) {
+    return (
+      <CallControl
+        {...ROUTES.speaker}
+        isOn={route === 'speaker'}
+        disabled={disabled}
+        onPress={() => setSpeakerEnabled(route !== 'speaker')}
+      />
+    );
+  }
+  return (
+    <>
+      <CallControl
+        {...ROUTES[route]}
+        aria-label={`Audio: ${ROUTES[route].label}`}
+        disabled={disabled}
+        onPress={() => setSheetVisible(true)}
+      />
+      <Sheet
+        isAllowedWhileLocked
+        title="Audio"
+        isVisible={isSheetVisible}
+        onClose={() => setSheetVisible(false)}
+      >
+        {availableRoutes.map(option => (
+          <SheetOption
+            key={option}
+            role="radio"
+            aria-checked={option === route}
+            icon={ROUTES[option].icon}
+            title={ROUTES[option].label}
+            onPress={() => {
+              setSheetVisible(false);
+              setAudioRoute(option);
+            }}
+          >
+            {option === route && <AppIcon name="check" />}
+          </SheetOption>
+        ))}
+      </Sheet>
+    </>
+  );
+};

@@ -1,0 +1,27 @@
+import { EmptyState } from '../../../components/common/EmptyState';
+import { TabHeader } from '../../../components/common/Headers';
+import { Screen } from '../../../components/common/Screen';
+import { useAccessAction } from '../../../hooks/useAccessAction';
+import { ContactBrowser } from '../components/ContactBrowser';
+
+export const ContactsScreen = () => {
+  const accessAction = useAccessAction('contacts');
+  if (accessAction === null) {
+    return (
+      <Screen>
+        <ContactBrowser />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <TabHeader title="Contacts" />
+      <EmptyState
+        icon="account-lock"
+        title="Allow access to your contacts"
+        message="Ringfence uses them to show who is calling and to apply your tags. They never leave your phone."
+        action={accessAction}
+      />
+    </Screen>
+  );
+};

@@ -1,0 +1,24 @@
+import { TABS } from '../../../constants/routes';
+import { useOpenTab } from '../../../hooks/useOpenTab';
+import { hasNoAllowedCallers, PROFILES } from '../../../screening/profiles';
+import { getTagCounts } from '../../../screening/tagCounts';
+import { useDataStore } from '../../../store/StoreProvider';
+import { Banner } from '../../../components/common/Banner';
+
+/** Warns when nobody has a tag that `profile` lets ring. */
+export const NoCallersBanner = ({ profile }) => {
+  const openTab = useOpenTab();
+  const tagCounts = useDataStore(getTagCounts);
+  if (!hasNoAllowedCallers(profile, tagCounts)) {
+    return null;
+  }
+  const { name, allowedTags } = PROFILES[profile];
+  return (
+    <Banner
+      icon="account-alert"
+      title={`Nobody can ring in ${name}`}
+      message={`Add someone to your ${allowedTags.join(' or ')}`}
+      onPress={() => openTab(TABS.contacts, { filter: 'all' })}
+    />
+  );
+};

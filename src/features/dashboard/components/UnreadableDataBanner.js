@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { Banner } from '../../../components/common/Banner';
+import { Dialog } from '../../../components/common/Dialog';
+import { COLLECTIONS } from '../../../store/persistence/collections';
+import { useDataStore } from '../../../store/StoreProvider';
+import { formatList } from '../../../utils/text';
+
+export const UnreadableDataBanner = () => {
+  const unreadableNames = useDataStore(state => state.unreadableNames);
+  const resetUnreadableData = useDataStore(state => state.resetUnreadableData);
+  const [isDialogVisible, setDialogVisible] = useState(false);
+  if (unreadableNames.length === 0) {
+    return null;
+  }
+  const labels = formatList(
+    unreadableNames.map(name => COLLECTIONS[name].label),
+  );
+  const closeDialog = () => setDialogVisible(false);
+
+  return (
+    <>
+      <Banner
+        icon="database-alert"
+        title={`Couldn’t read your ${labels}`}
+        message="Tap to see what you can do"
+        onPress={() => setDialogVisible(true)}
+      />
+      <Dialog
+        title="Reset what can’t be read?"
+        message={`Resetting erases your ${labels} and keeps everything else. If a newer Ringfence saved your data, update the app instead.`}
+        confirm={{
+          label: 'Reset',
+          tone: 'danger',
+          onPress: () => {
+            closeDialog();
+            resetUnreadableData();
+          },
+        }}
+        isVisible={isDialogVisible}
+        onClose={closeDialog}
+      />
+    </>
+  );
+};

@@ -1,0 +1,31 @@
+import { useNow, useRenderAt } from '../../hooks/useNow';
+import { getLiveChoices } from '../../screening/profileChoices';
+import {
+  findNextChange,
+  resolveProfileInForce,
+} from '../../screening/profileInForce';
+import { getEnabledRules } from '../../screening/snapshot';
+import { useDataStore, useDeviceStore } from '../../store/StoreProvider';
+
+/** Returns the `ProfileInForce` with what the profile card shows beside it, and keeps it current. */
+export const useProfileInForce = () => {
+  const now = useNow();
+  const inputs = {
+    choices: useDataStore(state => state.profile),
+    rules: getEnabledRules(useDataStore(state => state.schedule)),
+    lastEmergencyCallAt: useDeviceStore(state => state.lastEmergencyCallAt),
+  };
+  const profileInForce = resolveProfileInForce(inputs, now);
+  useRenderAt(profileInForce.endsAt);
+
+  // The initial Available has no earlier state to return to.
+  const isChosenByHand = getLiveChoices(inputs.choices, now)[0].chosenAt !== 0;
+  return {
+    ...profileInForce,
+    now,
+    nextChange: findNextChange(inputs, now),
+    hasRules: inputs.rules.length > 0,
+    canSetEnd:
+      isChosenByHand && ['manual', 'timed'].includes(profileInForce.source),
+  };
+};

@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import { AppIcon } from '../../../components/common/AppIcon';
+import { AppText } from '../../../components/common/AppText';
+import { GradientFill } from '../../../components/common/GradientFill';
+import { Halo } from '../../../components/common/Halo';
+import { BRAND_GRADIENT } from '../../../constants/colors';
+import { SPACE } from '../../../constants/layout';
+import { useCompactLayout } from '../../../hooks/useCompactLayout';
+
+export const Welcome = () => {
+  const { isShort } = useCompactLayout();
+  return (
+    <View style={[styles.welcome, isShort && styles.shortWelcome]}>
+      {!isShort && (
+        <Halo size={168}>
+          <View style={styles.logo}>
+            <GradientFill colors={BRAND_GRADIENT} />
+            <AppIcon name="phone-lock" size={48} color="onAccent" />
+          </View>
+        </Halo>
+      )}
+      <View style={styles.text}>
+        <AppText
+          role="heading"
+          variant={isShort ? 'heading' : 'screenTitle'}
+          align="center"
+        >
+          Only the calls you want
+        </AppText>
+        <AppText color="secondaryText" align="center" style={styles.message}>
+          Ringfence needs your permission to screen calls. Nothing ever leaves
+          your phone.
+        </AppText>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  welcome: { alignItems: 'center', gap: SPACE.xl, paddingBottom: SPACE.xxl },
+  shortWelcome: { paddingBottom: SPACE.lg },
+  logo: {
+    width: 88,
+    height: 88,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 28,
+    overflow: 'hidden',
+  },
+  text: { gap: SPACE.sm },
+  message: { lineHeight: 22 },
+});

@@ -1,0 +1,44 @@
+import { AsYouType, parseDigits } from 'libphonenumber-js';
+import { getParserRegion } from './phoneNumber';
+
+const MIN_FOREIGN_NATIONAL_LENGTH = 6;
+
+/** Precedes each spelling in a search text, so that `includes` can test for a start. */
+export const START_MARK = '\n';
+
+const NON_ASCII = /[^ -~]/;
+
+const getDigits = raw =>
+  NON_ASCII.test(raw) ? parseDigits(raw) : raw.replace(/\D/g, '');
+
+/** The searchable spellings of a number: as saved, and normalized. */
+export const getNumberSearchText = ({ raw, normalized }) =>
+  START_MARK + getDigits(raw) + START_MARK + normalized;
+
+/**
+ * Returns the strings to look for when the owner has typed `text`, a whole or
+ * partial number. A number matches if its search text includes any of `anywhere`,
+ * and matches from its start if it includes any of `atStart`.
+ */
+export const getNumberPatterns = (text, regionCode) => {
+  const digits = parseDigits(text);
+  const formatter = new AsYouType(getParserRegion(regionCode));
+  formatter.input(text);
+  const international = formatter.getNumberValue();
+  const withoutTrunkPrefix = digits.replace(/^0+/, '');
+
+  const patterns = [digits];
+  if (international && !international.includes(digits)) {
+    patterns.push(international);
+  }
+  if (
+    withoutTrunkPrefix !== digits &&
+    withoutTrunkPrefix.length >= MIN_FOREIGN_NATIONAL_LENGTH
+  ) {
+    patterns.push(withoutTrunkPrefix);
+  }
+  return {
+    anywhere: patterns,
+    atStart: [START_MARK + digits, international].filter(Boolean),
+  };
+};

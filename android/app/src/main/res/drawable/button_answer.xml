@@ -1,0 +1,13 @@
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+    <item>
+        <shape android:shape="oval">
+            <solid android:color="@color/answer" />
+            <size android:width="78dp" android:height="78dp" />
+        </shape>
+    </item>
+    <item
+        android:width="34dp"
+        android:height="34dp"
+        android:drawable="@drawable/ic_call"
+        android:gravity="center" />
+</layer-list>

@@ -16,6 +16,6 @@ module.exports = {
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer',
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(@react-native|react-native|@react-navigation|@shopify/flash-list|uuid|react-error-boundary))',
+    'node_modules/(?!(@react-native|react-native|@react-navigation|@shopify/flash-list|uuid|memoize-one|react-error-boundary))',
   ],
 };

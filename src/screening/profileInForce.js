@@ -60,7 +60,7 @@ export const findNextChange = (inputs, now) => {
   const boundaries = [
     current.endsAt,
     ...inputs.choices.map(choice => choice.endsAt),
-    ...listOccurrences(inputs.rules, now, -1, DAYS_PER_WEEK + 1).flatMap(
+    ...listOccurrences(inputs.rules, now, DAYS_PER_WEEK + 1).flatMap(
       ({ startsAt, endsAt }) => [startsAt, endsAt],
     ),
   ];

@@ -8,6 +8,9 @@
 
 const NOON_MINUTE = 12 * 60;
 
+// A daylight-saving gap at midnight can move an overnight end two days past its start.
+const FIRST_DAY_OFFSET = -2;
+
 export const isOvernight = rule => rule.endMinute < rule.startMinute;
 
 /** Returns the local time `minuteOfDay`, `dayOffset` days after the day of `now`. */
@@ -33,10 +36,10 @@ export const getNextLocalTime = (now, minuteOfDay) => {
   return today > now ? today : getLocalTime(now, 1, minuteOfDay).getTime();
 };
 
-/** Lists the occurrences that start between two day offsets, inclusive. */
-export const listOccurrences = (rules, now, firstDayOffset, lastDayOffset) => {
+/** Lists the occurrences from those that may still run at `now` to those that start on `lastDayOffset`. */
+export const listOccurrences = (rules, now, lastDayOffset) => {
   const occurrences = [];
-  for (let offset = firstDayOffset; offset <= lastDayOffset; offset += 1) {
+  for (let offset = FIRST_DAY_OFFSET; offset <= lastDayOffset; offset += 1) {
     const weekday = getLocalTime(now, offset, NOON_MINUTE).getDay();
     for (const rule of rules.filter(({ days }) => days.includes(weekday))) {
       const endOffset = isOvernight(rule) ? offset + 1 : offset;
@@ -55,6 +58,6 @@ export const isWithin = ({ startsAt, endsAt }, time) =>
 
 // Occurrences overlap only when daylight saving moves a boundary.
 export const findCurrentOccurrence = (rules, now) =>
-  listOccurrences(rules, now, -1, 0)
+  listOccurrences(rules, now, 0)
     .filter(occurrence => isWithin(occurrence, now))
     .sort((first, second) => second.startsAt - first.startsAt)[0] ?? null;

@@ -18,11 +18,12 @@ import {
 
 const DAYS_PER_WEEK = 7;
 
-// The absolute difference keeps the period when the clock is corrected backwards.
+// A clock that moved backwards leaves the call or the choice in the future. The
+// period must still apply then.
 const isInEmergencyPeriod = ({ choices, lastEmergencyCallAt }, now) =>
   lastEmergencyCallAt !== null &&
   Math.abs(now - lastEmergencyCallAt) <= EMERGENCY_PERIOD_MS &&
-  choices[0].chosenAt <= lastEmergencyCallAt;
+  !(lastEmergencyCallAt < choices[0].chosenAt && choices[0].chosenAt <= now);
 
 /**
  * The Kotlin core applies the same precedence, which docs/formats.md lists.

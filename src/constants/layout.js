@@ -34,9 +34,9 @@ export const TEXT_STYLES = {
   heading: { fontSize: 20, fontWeight: '700' },
   button: { fontSize: 17, fontWeight: '500' },
   rowTitle: { fontSize: 16, fontWeight: '500' },
-  body: { fontSize: 15 },
+  body: { fontSize: 15, lineHeight: 21 },
   label: { fontSize: 14, fontWeight: '500' },
-  secondary: { fontSize: 13 },
+  secondary: { fontSize: 13, lineHeight: 17 },
   caption: { fontSize: 12, fontWeight: '500' },
   section: {
     fontSize: 12,

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useColors } from '../../hooks/useColors';
@@ -30,6 +31,19 @@ export const ScreenModal = ({
       onClose();
     }
   }, [isVisible, isAllowed, onClose]);
+
+  // The next foreground may be a call over the lock screen, before any render.
+  useEffect(() => {
+    if (!isVisible || isAllowedWhileLocked) {
+      return undefined;
+    }
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'background') {
+        onClose();
+      }
+    });
+    return () => subscription.remove();
+  }, [isVisible, isAllowedWhileLocked, onClose]);
 
   if (!isAllowed) {
     return null;

@@ -7,6 +7,7 @@ export const SectionLabel = ({ children, style }) => (
     role="heading"
     variant="section"
     color="secondaryText"
+    align="left"
     style={[styles.label, style]}
   >
     {children}

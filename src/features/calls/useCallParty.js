@@ -2,7 +2,9 @@ import { useCaller } from '../../hooks/useCaller';
 
 /** As `useCaller`, but a conference and voicemail are named instead of being private. */
 export const useCallParty = call => {
-  const caller = useCaller(call.number, call.callerName);
+  // The tones after a pause can be a PIN, and this shows over the lock screen.
+  const [number] = call.number.split(/[,;]/);
+  const caller = useCaller(number, call.callerName);
   if (call.isConference) {
     return {
       ...caller,

@@ -1,5 +1,5 @@
 import { useNow, useRenderAt } from '../../hooks/useNow';
-import { getLiveChoices } from '../../screening/profileChoices';
+import { getLiveChoices, setChoiceEnd } from '../../screening/profileChoices';
 import {
   findNextChange,
   resolveProfileInForce,
@@ -24,6 +24,11 @@ export const useProfileInForce = () => {
     ...profileInForce,
     now,
     nextChange: findNextChange(inputs, now),
+    getProfileAfter: endsAt =>
+      resolveProfileInForce(
+        { ...inputs, choices: setChoiceEnd(inputs.choices, endsAt, now) },
+        endsAt,
+      ).profile,
     hasRules: inputs.rules.length > 0,
     canSetEnd:
       isChosenByHand && ['manual', 'timed'].includes(profileInForce.source),

@@ -43,9 +43,7 @@ const IncomingCaller = ({ call, isWaiting }) => {
       />
       <CallPill icon={tag.icon}>{tag.icon ? tag.label : 'Untagged'}</CallPill>
       {call.isBypassed && (
-        <CallPill icon="alarm-light">
-          Emergency bypass: called again within 3 minutes
-        </CallPill>
+        <CallPill icon="alarm-light">Repeat call · Emergency bypass</CallPill>
       )}
     </>
   );

@@ -44,7 +44,7 @@ const NotificationBanner = () => {
     <Banner
       icon="bell-off"
       title="Notifications are off"
-      message="Allow them to see incoming and rejected calls"
+      message="Allow them so that you see every call"
       onPress={() => openSystemScreen('notifications')}
     />
   );

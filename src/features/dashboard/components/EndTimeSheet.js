@@ -24,6 +24,9 @@ export const EndTimeSheet = ({ status, isVisible, onClose }) => {
   const setProfileEnd = useDataStore(state => state.setProfileEnd);
   const pickTime = useSystemStore(state => state.pickTime);
 
+  const describeEnd = endsAt =>
+    `Until ${formatMoment(endsAt, status.now)}, then ${PROFILES[status.getProfileAfter(endsAt)].name}`;
+
   const saveEndTime = endsAt => {
     onClose();
     return setProfileEnd(endsAt);
@@ -42,7 +45,6 @@ export const EndTimeSheet = ({ status, isVisible, onClose }) => {
   return (
     <Sheet
       title={`Keep ${PROFILES[status.profile].name} for`}
-      subtitle="Afterwards, Ringfence goes back to how it was before."
       isVisible={isVisible}
       onClose={onClose}
     >
@@ -51,7 +53,7 @@ export const EndTimeSheet = ({ status, isVisible, onClose }) => {
           key={label}
           icon={icon}
           title={label}
-          subtitle={`Ends ${formatMoment(status.now + durationMs, status.now)}`}
+          subtitle={describeEnd(status.now + durationMs)}
           onPress={() => saveEndTime(clock.now() + durationMs)}
         />
       ))}

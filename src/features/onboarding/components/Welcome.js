@@ -27,7 +27,7 @@ export const Welcome = () => {
         >
           Only the calls you want
         </AppText>
-        <AppText color="secondaryText" align="center" style={styles.message}>
+        <AppText color="secondaryText" align="center">
           Ringfence needs your permission to screen calls. Nothing ever leaves
           your phone.
         </AppText>
@@ -48,5 +48,4 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   text: { gap: SPACE.sm },
-  message: { lineHeight: 22 },
 });

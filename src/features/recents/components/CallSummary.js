@@ -7,6 +7,9 @@ import { CALL_KIND_APPEARANCE } from '../../../constants/appearance';
 import { SPACE } from '../../../constants/layout';
 import { useCompactLayout } from '../../../hooks/useCompactLayout';
 
+// No-break spaces keep "SIM 1" and "9:41 AM" whole when the line wraps.
+const formatDetail = detail => ` · ${detail.replaceAll(' ', '\u00A0')}`;
+
 /** The visible content of a Recents row. `details` follow `outcome` on the second line. */
 export const CallSummary = ({ caller, kind, outcome, details, time }) => {
   const { isNarrow } = useCompactLayout();
@@ -20,14 +23,6 @@ export const CallSummary = ({ caller, kind, outcome, details, time }) => {
             {caller.title}
           </AppText>
           <TagBadge isIconOnly tag={caller.tag} />
-          <AppText
-            variant="secondary"
-            color="secondaryText"
-            maxFontSizeMultiplier={1.3}
-            style={styles.time}
-          >
-            {time}
-          </AppText>
         </View>
         <View style={styles.outcomeLine}>
           <AppIcon name={icon} size={16} color={color} />
@@ -42,10 +37,17 @@ export const CallSummary = ({ caller, kind, outcome, details, time }) => {
             >
               {outcome}
             </AppText>
-            {details.map(detail => ` · ${detail}`).join('')}
+            {(isNarrow ? [...details, time] : details)
+              .map(formatDetail)
+              .join('')}
           </AppText>
         </View>
       </View>
+      {!isNarrow && (
+        <AppText variant="secondary" color="secondaryText">
+          {time}
+        </AppText>
+      )}
     </>
   );
 };
@@ -54,7 +56,6 @@ const styles = StyleSheet.create({
   lines: { flex: 1, gap: 3 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flexShrink: 1 },
-  time: { flexShrink: 0, marginLeft: 'auto' },
   outcomeLine: { flexDirection: 'row', gap: SPACE.xs },
   outcome: { flex: 1 },
 });

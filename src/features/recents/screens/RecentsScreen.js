@@ -27,7 +27,7 @@ export const RecentsScreen = () => {
         name="callLog"
         icon="phone-log"
         title="Showing screened calls only"
-        message="Allow the Call Log permission to see every call"
+        message="Allow Call Log to see every call"
         style={styles.banner}
       />
       <FilterChips

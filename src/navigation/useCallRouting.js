@@ -2,7 +2,11 @@ import { StackActions } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { ROUTES } from '../constants/routes';
-import { useCallStore, useDeviceStore } from '../store/StoreProvider';
+import {
+  useCallStore,
+  useDeviceStore,
+  useToastStore,
+} from '../store/StoreProvider';
 
 /**
  * Opens the call screen for each new call and on a locked phone, and closes it
@@ -11,6 +15,7 @@ import { useCallStore, useDeviceStore } from '../store/StoreProvider';
 export const useCallRouting = (navigationRef, isReady) => {
   const calls = useCallStore(state => state.calls);
   const isLocked = useDeviceStore(state => state.isLocked);
+  const dismissToast = useToastStore(state => state.dismissToast);
   const previousCalls = useRef([]);
 
   useEffect(() => {
@@ -25,9 +30,12 @@ export const useCallRouting = (navigationRef, isReady) => {
 
     if (!isOpen && calls.length > 0 && (hasNewCall || isLocked)) {
       Keyboard.dismiss();
+      if (calls.some(call => call.state !== 'disconnected')) {
+        dismissToast();
+      }
       navigationRef.navigate(ROUTES.call);
     } else if (isOpen && calls.length === 0) {
       navigationRef.dispatch(StackActions.pop());
     }
-  }, [navigationRef, isReady, calls, isLocked]);
+  }, [navigationRef, isReady, calls, isLocked, dismissToast]);
 };

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '../../constants/layout';
 import { useColors } from '../../hooks/useColors';
+import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -8,6 +9,7 @@ import { Touchable } from './Touchable';
 /** One of several exclusive choices. `note` is a second line that also greys the chip. */
 export const ChoiceChip = ({ label, icon, note, isSelected, onPress }) => {
   const colors = useColors();
+  const { isNarrow } = useCompactLayout();
   const selectedFill = note ? colors.blacklistFill : colors.accent;
   const iconColor = note ? 'secondaryText' : 'primary';
   return (
@@ -21,6 +23,7 @@ export const ChoiceChip = ({ label, icon, note, isSelected, onPress }) => {
       <View
         style={[
           styles.chip,
+          isNarrow && styles.narrowChip,
           icon && styles.chipWithIcon,
           {
             backgroundColor: isSelected ? selectedFill : colors.surface,
@@ -64,11 +67,13 @@ const styles = StyleSheet.create({
     minHeight: 38,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
   },
-  chipWithIcon: { minHeight: 44, paddingLeft: 13, paddingRight: 14 },
+  narrowChip: { paddingHorizontal: 9 },
+  chipWithIcon: { minHeight: 44, paddingHorizontal: 13 },
 });

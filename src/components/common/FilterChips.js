@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
-import { SCREEN_MARGIN, SPACE } from '../../constants/layout';
+import { SCREEN_MARGIN } from '../../constants/layout';
 import { ChoiceChip } from './ChoiceChip';
 
 /** `options` is a list of `{ value, label }`. */
@@ -26,5 +26,5 @@ export const FilterChips = ({ options, value, onChange }) => (
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
-  row: { gap: SPACE.sm, paddingHorizontal: SCREEN_MARGIN },
+  row: { gap: 6, paddingHorizontal: SCREEN_MARGIN },
 });

@@ -3,6 +3,7 @@ import { TileRow } from './TileRow';
 
 export const SwitchRow = ({ isOn, onChange, ...rowProps }) => (
   <TileRow
+    hasWideControl
     role="switch"
     aria-checked={isOn}
     onPress={() => onChange(!isOn)}

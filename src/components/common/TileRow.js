@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/layout';
+import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
@@ -7,6 +8,7 @@ import { Touchable } from './Touchable';
 /**
  * A row of a card or a sheet: an icon tile, two lines of text, then `children`.
  * With `onPress` the whole row is one control. `tile` holds other IconTile props.
+ * With `hasWideControl` the tile gives its room to the text on a narrow screen.
  */
 export const TileRow = ({
   icon,
@@ -14,14 +16,16 @@ export const TileRow = ({
   title,
   titleColor,
   subtitle,
+  hasWideControl = false,
   children,
   style,
   ...props
 }) => {
+  const { isNarrow } = useCompactLayout();
   const Container = props.onPress ? Touchable : View;
   return (
     <Container style={[styles.row, style]} {...props}>
-      <IconTile icon={icon} {...tile} />
+      {!(isNarrow && hasWideControl) && <IconTile icon={icon} {...tile} />}
       <View style={styles.text}>
         <AppText variant="rowTitle" color={titleColor}>
           {title}

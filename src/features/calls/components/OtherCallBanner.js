@@ -23,15 +23,20 @@ export const OtherCallBanner = ({ call }) => {
       />
       <View style={styles.text}>
         <AppText
+          variant="label"
           color="onAccent"
+          align="left"
           numberOfLines={1}
           maxFontSizeMultiplier={1.3}
-          style={styles.title}
         >
           {title}
         </AppText>
-        <AppText color="onAccent" maxFontSizeMultiplier={1.3}>
-          {`\u00A0· ${stateLabel}`}
+        <AppText
+          variant="secondary"
+          color="onAccent"
+          maxFontSizeMultiplier={1.3}
+        >
+          {stateLabel}
         </AppText>
       </View>
       {call.startedAt && (
@@ -52,6 +57,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.control,
   },
-  text: { flex: 1, flexDirection: 'row' },
-  title: { flexShrink: 1 },
+  text: { flex: 1 },
 });

@@ -6,6 +6,8 @@ import { BRAND_GRADIENT } from '../../../constants/colors';
 import { RADIUS, SPACE } from '../../../constants/layout';
 import { useColors } from '../../../hooks/useColors';
 
+const MAX_LARGE_TITLE_LENGTH = 24;
+
 export const ContactHero = ({ title, avatar }) => (
   <View style={styles.hero}>
     <View style={styles.ring}>
@@ -21,9 +23,11 @@ export const ContactHero = ({ title, avatar }) => (
     </View>
     <AppText
       role="heading"
-      variant="screenTitle"
+      variant={
+        title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'screenTitle'
+      }
       align="center"
-      numberOfLines={3}
+      numberOfLines={4}
       maxFontSizeMultiplier={1.3}
       style={styles.title}
     >

@@ -7,6 +7,7 @@ import { ListHeading } from '../../../components/common/SectionLabel';
 import { TileRow } from '../../../components/common/TileRow';
 import { SPACE } from '../../../constants/layout';
 import { useRegionCode } from '../../../hooks/useCaller';
+import { useCompactLayout } from '../../../hooks/useCompactLayout';
 import { useDataStore, useSystemStore } from '../../../store/StoreProvider';
 import { isServiceCode } from '../../../utils/phoneNumber';
 import { findSuggestions, indexForKeypad } from '../suggestions';
@@ -36,14 +37,23 @@ const NumberActions = ({ number }) => {
   );
 };
 
-const KeypadHint = () => (
-  <View style={styles.hint}>
-    <AppIcon name="account-search-outline" size={32} color="secondaryText" />
-    <AppText color="secondaryText" align="center">
-      Type a number, or spell a name with the letters on the keys.
-    </AppText>
-  </View>
-);
+const KeypadHint = () => {
+  const { isShort } = useCompactLayout();
+  return (
+    <View style={styles.hint}>
+      {!isShort && (
+        <AppIcon
+          name="account-search-outline"
+          size={32}
+          color="secondaryText"
+        />
+      )}
+      <AppText color="secondaryText" align="center" maxFontSizeMultiplier={1.3}>
+        Type a number, or spell a name with the letters on the keys.
+      </AppText>
+    </View>
+  );
+};
 
 /** Contacts that match the field, or the starred ones while it is empty. */
 export const SuggestionList = ({ dialString, onDial }) => {

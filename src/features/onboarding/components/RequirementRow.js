@@ -44,6 +44,7 @@ export const RequirementRow = ({ name, isNext }) => {
   return (
     <View>
       <TileRow
+        hasWideControl
         icon={icon}
         title={title}
         subtitle={

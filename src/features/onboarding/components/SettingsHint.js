@@ -35,8 +35,7 @@ const styles = StyleSheet.create({
   hint: {
     alignItems: 'flex-start',
     gap: SPACE.xs,
-    paddingLeft: 70,
-    paddingRight: SPACE.lg,
+    paddingHorizontal: SPACE.lg,
     paddingBottom: SPACE.sm,
   },
 });

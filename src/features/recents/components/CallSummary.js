@@ -7,7 +7,7 @@ import { CALL_KIND_APPEARANCE } from '../../../constants/appearance';
 import { SPACE } from '../../../constants/layout';
 import { useCompactLayout } from '../../../hooks/useCompactLayout';
 
-// No-break spaces keep "SIM 1" and "9:41 AM" whole when the line wraps.
+// No-break spaces keep "SIM 1" whole when the line wraps.
 const formatDetail = detail => ` · ${detail.replaceAll(' ', '\u00A0')}`;
 
 /** The visible content of a Recents row. `details` follow `outcome` on the second line. */
@@ -37,9 +37,9 @@ export const CallSummary = ({ caller, kind, outcome, details, time }) => {
             >
               {outcome}
             </AppText>
-            {(isNarrow ? [...details, time] : details)
-              .map(formatDetail)
-              .join('')}
+            {isNarrow
+              ? `\n${[time, ...details].join(' · ')}`
+              : details.map(formatDetail).join('')}
           </AppText>
         </View>
       </View>

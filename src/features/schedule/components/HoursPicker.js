@@ -27,7 +27,7 @@ const TimeRow = ({ minuteOfDay, onChange, ...rowProps }) => {
   };
 
   return (
-    <TileRow onPress={chooseTime} {...rowProps}>
+    <TileRow hasWideControl onPress={chooseTime} {...rowProps}>
       <AppText variant="button" color="primary" maxFontSizeMultiplier={1.4}>
         {formatMinuteOfDay(minuteOfDay)}
       </AppText>

@@ -38,6 +38,7 @@ export const RuleRow = ({ rule }) => {
     <View style={styles.row}>
       <View style={styles.details}>
         <TileRow
+          hasWideControl
           aria-label={`Edit ${subtitle}, ${hours}`}
           icon={PROFILE_ICONS[rule.profile]}
           tile={{

@@ -103,7 +103,7 @@ export const WeekOverview = ({ rules }) => {
             allowFontScaling={false}
             style={styles.axisLabel}
           >
-            {formatMinuteOfDay(minute)}
+            {formatMinuteOfDay(minute).replace(':00 ', ' ')}
           </AppText>
         ))}
       </View>

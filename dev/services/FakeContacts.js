@@ -9,7 +9,7 @@ export const createDeviceContact = ({
   numbers = [],
 }) => ({
   id,
-  displayName,
+  displayName: displayName.trim(),
   photoUri,
   isStarred,
   numbers: numbers.map(number =>

@@ -1,6 +1,6 @@
 const toDeviceContact = contact => ({
   id: contact.recordID,
-  displayName: contact.displayName ?? '',
+  displayName: contact.displayName?.trim() ?? '',
   photoUri: contact.thumbnailPath || null,
   isStarred: contact.isStarred,
   numbers: contact.phoneNumbers.map(({ number, label }) => ({

@@ -47,11 +47,18 @@ export const createDeviceStore = ({ telecom, permissions }, { toastStore }) =>
     };
 
     const refreshDeviceState = async () => {
-      const { lockRevision } = get();
-      const { isLocked, ...deviceState } = await telecom.getDeviceState();
-      // A lock event that arrived during the read is newer than its result.
-      const isLockCurrent = lockRevision === get().lockRevision;
-      set(isLockCurrent ? { ...deviceState, isLocked } : deviceState);
+      const previous = get();
+      const { isLocked, lastEmergencyCallAt, ...deviceState } =
+        await telecom.getDeviceState();
+      // An event that arrived during the read is newer than its result.
+      const current = get();
+      set({
+        ...deviceState,
+        ...(current.lockRevision === previous.lockRevision && { isLocked }),
+        ...(current.lastEmergencyCallAt === previous.lastEmergencyCallAt && {
+          lastEmergencyCallAt,
+        }),
+      });
     };
 
     return {

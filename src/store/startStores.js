@@ -32,26 +32,26 @@ export const startStores = ({ telecom, system }, stores) => {
   };
 
   const resumeApp = async () => {
-    const previousRegionCode = stores.deviceStore.getState().regionCode;
     await refreshNativeState();
     callLog.invalidateCallLog();
-    if (
-      stores.dataStore.getState().isSnapshotInvalid ||
-      stores.deviceStore.getState().regionCode !== previousRegionCode
-    ) {
+    if (stores.dataStore.getState().isSnapshotInvalid) {
       await data.rewriteSnapshot();
     }
     await importAndSync();
   };
 
-  const handleAccessChange = (state, previousState) => {
+  const handleDeviceChange = (state, previousState) => {
+    if (stores.launchStore.getState().phase === 'loading') {
+      return;
+    }
     const hasContactsAccess = selectIsGranted('contacts');
-    const isLaunched = stores.launchStore.getState().phase !== 'loading';
-    if (
-      isLaunched &&
-      hasContactsAccess(state) &&
-      !hasContactsAccess(previousState)
-    ) {
+    const hasGainedAccess =
+      hasContactsAccess(state) && !hasContactsAccess(previousState);
+    const hasRegionChanged = state.regionCode !== previousState.regionCode;
+    if (hasRegionChanged) {
+      data.rewriteSnapshot();
+    }
+    if (hasGainedAccess || hasRegionChanged) {
       data.syncContactsIfDue();
     }
   };
@@ -70,7 +70,7 @@ export const startStores = ({ telecom, system }, stores) => {
   };
   const subscriptions = [
     system.addForegroundListener(resumeApp),
-    { remove: stores.deviceStore.subscribe(handleAccessChange) },
+    { remove: stores.deviceStore.subscribe(handleDeviceChange) },
     ...Object.entries(telecomListeners).map(([eventName, listener]) =>
       telecom.addListener(eventName, listener),
     ),

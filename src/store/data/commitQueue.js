@@ -1,10 +1,18 @@
 import { pick } from 'es-toolkit/object';
 import pLimit from 'p-limit';
-import { COLLECTIONS, DEFAULT_DATA } from '../persistence/collections';
+import { formatList } from '../../utils/text';
+import {
+  COLLECTIONS,
+  DEFAULT_DATA,
+  FALLBACK_DATA,
+} from '../persistence/collections';
 import { createCollectionStorage } from '../persistence/collectionStorage';
 import { createSnapshotFiles } from './snapshotFiles';
 
 const SAVE_FAILURE_MESSAGE = 'Couldn’t save that change. Try again.';
+
+const formatLabels = names =>
+  formatList(names.map(name => COLLECTIONS[name].label));
 
 /**
  * Keeps storage, the native snapshot and the store's state in agreement. Its
@@ -22,6 +30,8 @@ export const createCommitQueue = ({
   const enqueue = pLimit(1);
   // Values that a failed rollback did not restore. The next write includes them.
   let pendingRollback = {};
+
+  const hasPendingRollback = () => Object.keys(pendingRollback).length > 0;
 
   const writeStorage = async collections => {
     await collectionStorage.write({ ...pendingRollback, ...collections });
@@ -42,7 +52,7 @@ export const createCommitQueue = ({
 
   const rewriteSnapshot = async () => {
     try {
-      if (Object.keys(pendingRollback).length > 0) {
+      if (hasPendingRollback()) {
         await writeStorage({});
       }
       await writeSnapshot(snapshotFiles, get());
@@ -72,9 +82,14 @@ export const createCommitQueue = ({
         ? unreadableNames.filter(name => !names.includes(name))
         : unreadableNames,
     };
-    const files = snapshotFiles.filter(file =>
+    const changedFiles = snapshotFiles.filter(file =>
       file.collectionNames.some(name => names.includes(name)),
     );
+    // A policy alone would resume screening with an outdated tag table.
+    const files =
+      isSnapshotInvalid && changedFiles.length > 0
+        ? snapshotFiles
+        : changedFiles;
 
     await writeStorage(changes);
     try {
@@ -89,10 +104,29 @@ export const createCommitQueue = ({
     }
   };
 
-  const findProtectedName = names =>
-    get().unreadableNames.find(
-      name => COLLECTIONS[name].isProtected && names.includes(name),
+  const commitChanges = async changes => {
+    const replacedNames = get().unreadableNames.filter(name => name in changes);
+    const protectedNames = replacedNames.filter(
+      name => COLLECTIONS[name].isProtected,
     );
+    if (protectedNames.length > 0) {
+      showToast(
+        `Not saved: your ${formatLabels(protectedNames)} couldn’t be read. See the Dashboard.`,
+      );
+      return false;
+    }
+    // Until a rollback is written, storage differs from the state that an
+    // empty commit would confirm.
+    if (Object.keys(changes).length > 0 || hasPendingRollback()) {
+      await applyChanges(changes);
+    }
+    if (replacedNames.length > 0) {
+      showToast(
+        `Replaced your ${formatLabels(replacedNames)}, which couldn’t be read.`,
+      );
+    }
+    return true;
+  };
 
   /** Resolves to whether `operation` succeeded; shows `failureMessage` if it throws. */
   const enqueueWithToast = (operation, failureMessage) =>
@@ -115,24 +149,20 @@ export const createCommitQueue = ({
      * values by collection name, or null for none. Resolves to whether they were saved.
      */
     commit: (getChanges, failureMessage = SAVE_FAILURE_MESSAGE) =>
-      enqueueWithToast(async () => {
-        const changes = await getChanges(get());
-        const protectedName = findProtectedName(Object.keys(changes ?? {}));
-        if (protectedName) {
-          showToast(
-            `Not saved: your ${COLLECTIONS[protectedName].label} couldn’t be read. See the Dashboard.`,
-          );
-          return false;
-        }
-        if (changes) {
-          await applyChanges(changes);
-        }
-        return true;
-      }, failureMessage),
+      enqueueWithToast(
+        async () => commitChanges((await getChanges(get())) ?? {}),
+        failureMessage,
+      ),
 
     resetUnreadable: () =>
       enqueueWithToast(async () => {
-        await applyChanges(pick(DEFAULT_DATA, get().unreadableNames));
+        const changes = pick(FALLBACK_DATA, get().unreadableNames);
+        // An emptied address book is due for a sync.
+        await applyChanges(
+          changes.addressBook
+            ? { ...changes, contactsSyncedAt: null }
+            : changes,
+        );
         return true;
       }, SAVE_FAILURE_MESSAGE),
 

@@ -35,7 +35,7 @@ export const createDataStore = (services, { toastStore, deviceStore }) =>
     return {
       ...DEFAULT_DATA,
       isLoaded: false,
-      /** Collections that failed to load and hold their defaults. */
+      /** Collections that failed to load and hold their fallbacks. */
       unreadableNames: [],
       /** The snapshot could not be written, so it does not reflect this state. */
       isSnapshotInvalid: false,
@@ -44,8 +44,17 @@ export const createDataStore = (services, { toastStore, deviceStore }) =>
 
       loadData: queue.load,
       rewriteSnapshot: queue.rewriteSnapshot,
-      resetUnreadableData: queue.resetUnreadable,
       deleteAllData: queue.deleteAll,
+
+      /** Then runs the import and the sync that the unreadable data held back. */
+      resetUnreadableData: async () => {
+        const isReset = await queue.resetUnreadable();
+        if (isReset) {
+          await get().importScreeningEvents();
+          await get().syncContactsIfDue();
+        }
+        return isReset;
+      },
 
       updateSettings: changes =>
         queue.commit(({ settings }) => ({

@@ -1,5 +1,7 @@
-// The device counts another table than the read uses, so small differences are normal.
-const MIN_COMPLETE_RATIO = 0.9;
+// The device counts another table than the read uses, so differences are normal.
+// The stricter ratio applies only to the contacts that an earlier read returned.
+const MIN_DEVICE_COUNT_RATIO = 0.5;
+const MIN_KNOWN_COUNT_RATIO = 0.9;
 
 const isAnyMissing = (contactIds, deviceContacts) => {
   const deviceIds = new Set(deviceContacts.map(contact => contact.id));
@@ -13,10 +15,7 @@ const isAnyMissing = (contactIds, deviceContacts) => {
  */
 export const readDeviceContacts = async (contactsService, storedData) => {
   const taggedIds = Object.keys(storedData.contactTags);
-  const storedCount = Math.max(
-    storedData.addressBook.contacts.length,
-    taggedIds.length,
-  );
+  const storedCount = storedData.addressBook.contacts.length;
   const deviceCount = await contactsService.getCount();
   let contacts = await contactsService.readAll();
 
@@ -25,8 +24,14 @@ export const readDeviceContacts = async (contactsService, storedData) => {
     contacts = secondRead.length > contacts.length ? secondRead : contacts;
   }
 
-  const expectedCount = Math.min(deviceCount, Math.max(storedCount, 1));
-  if (contacts.length < expectedCount * MIN_COMPLETE_RATIO) {
+  const isCacheLost = storedCount === 0 && taggedIds.length > 0;
+  const knownCount = isCacheLost
+    ? deviceCount
+    : Math.min(deviceCount, storedCount);
+  if (
+    contacts.length < deviceCount * MIN_DEVICE_COUNT_RATIO ||
+    contacts.length < knownCount * MIN_KNOWN_COUNT_RATIO
+  ) {
     throw new Error(`Read ${contacts.length} of ${deviceCount} contacts`);
   }
   return contacts;

@@ -78,9 +78,8 @@ export const createSyncActions = ({
     if (isUnchanged) {
       return {};
     }
-    if (hasUnreadableTags(state)) {
-      return { addressBook };
-    }
+    // While tags are unreadable, this makes the commit refuse the contacts too.
+    // Saving them unmerged would cost the tags if they load again later.
     const tags = mergeTags({
       previousContactsById: indexContactsById(state.addressBook.contacts),
       contacts: addressBook.contacts,
@@ -112,7 +111,7 @@ export const createSyncActions = ({
         };
       }, SYNC_FAILURE_MESSAGE);
       set({ syncProgress: null, hasSyncFailed: !isSaved });
-      return isSaved;
+      return isSaved && get().deletionCount === deletionCount;
     });
   };
 
@@ -146,7 +145,8 @@ export const createSyncActions = ({
         get();
       const hasLeftOnboarding =
         settings.onboardingDone || settings.onboardingSkipped;
-      if (!hasLeftOnboarding || enqueueSync.activeCount > 0) {
+      const isSyncing = enqueueSync.activeCount + enqueueSync.pendingCount > 0;
+      if (!hasLeftOnboarding || isSyncing || hasUnreadableTags(get())) {
         return;
       }
       const hasRegionChanged =

@@ -23,6 +23,10 @@ export const createTagActions = ({
     let undoPatch;
     const isSaved = await commit(state => {
       const patch = createTagPatch(state, targets, tag, clock.now());
+      if (Object.keys(patch).length === 0) {
+        // A sync ahead of this commit can remove a contact or change its id.
+        throw new Error('No tag target exists in the address book');
+      }
       undoPatch = invertTagPatch(state, patch);
       return applyTagPatch(state, patch);
     }, TAG_FAILURE_MESSAGE);

@@ -1,10 +1,12 @@
-import { COLLECTIONS } from './collections';
+import { COLLECTIONS, FALLBACK_DATA } from './collections';
 
 export const STORAGE_VERSION = 1;
 
 // In UTF-16 code units. One takes at most 3 bytes in UTF-8, so a shard stays
 // below the 2 MB that Android can read as one value.
 const MAX_SHARD_LENGTH = 500000;
+// Far above any real collection. A damaged header must not exhaust memory.
+const MAX_SHARD_COUNT = 1000;
 const HIGH_SURROGATE = /[\uD800-\uDBFF]/;
 
 const getShardKeys = (name, shardCount) =>
@@ -27,6 +29,21 @@ const splitIntoShards = json => {
 export const createCollectionStorage = storage => {
   const storedShardCounts = {};
 
+  const readShards = async (name, shardCount) => {
+    if (!Number.isInteger(shardCount) || shardCount > MAX_SHARD_COUNT) {
+      throw new Error(`${name} has invalid shardCount ${shardCount}`);
+    }
+    storedShardCounts[name] = shardCount;
+    const keys = getShardKeys(name, shardCount);
+    const shards = await storage.getMany(keys);
+    // The remaining shards could still join into valid JSON.
+    const missingKey = keys.find(key => !shards[key]);
+    if (missingKey) {
+      throw new Error(`Shard ${missingKey} is missing`);
+    }
+    return keys.map(key => shards[key]).join('');
+  };
+
   const readCollection = async name => {
     const { [name]: json } = await storage.getMany([name]);
     if (json === null) {
@@ -36,28 +53,27 @@ export const createCollectionStorage = storage => {
     if (header.version !== STORAGE_VERSION) {
       throw new Error(`${name} has unsupported version ${header.version}`);
     }
-    let { data } = header;
-    if (header.shardCount) {
-      storedShardCounts[name] = header.shardCount;
-      const keys = getShardKeys(name, header.shardCount);
-      const shards = await storage.getMany(keys);
-      data = JSON.parse(keys.map(key => shards[key]).join(''));
-    }
+    const data = header.shardCount
+      ? JSON.parse(await readShards(name, header.shardCount))
+      : header.data;
     if (!COLLECTIONS[name].isValid(data)) {
       throw new Error(`${name} does not match its stored format`);
     }
     return data;
   };
 
-  /** An unreadable collection gets its default and is listed in `unreadableNames`. */
+  /** An unreadable collection gets its fallback and is listed in `unreadableNames`. */
   const readAll = async () => {
     const data = {};
     const unreadableNames = [];
     for (const name of Object.keys(COLLECTIONS)) {
       try {
-        data[name] = await readCollection(name);
+        // One retry, so that a transient error does not lead to a reset.
+        data[name] = await readCollection(name).catch(() =>
+          readCollection(name),
+        );
       } catch {
-        data[name] = COLLECTIONS[name].defaultValue;
+        data[name] = FALLBACK_DATA[name];
         unreadableNames.push(name);
       }
     }

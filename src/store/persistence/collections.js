@@ -1,5 +1,6 @@
 import { mapValues } from 'es-toolkit/object';
 import { isPlainObject } from 'es-toolkit/predicate';
+import { MINUTES_PER_DAY } from '../../constants/limits';
 import { INITIAL_CHOICE } from '../../screening/profileChoices';
 import { PROFILE_IDS, TAGS } from '../../screening/profiles';
 
@@ -7,36 +8,46 @@ import { PROFILE_IDS, TAGS } from '../../screening/profiles';
 // predicates and not yup schemas, which are far slower.
 const isString = value => typeof value === 'string';
 const isBoolean = value => typeof value === 'boolean';
-const isTimestamp = value => value === null || Number.isFinite(value);
+const isStringOrNull = value => value === null || isString(value);
+const isTimestamp = value => value === null || Number.isSafeInteger(value);
+const isIntegerUpTo = (value, maximum) =>
+  Number.isInteger(value) && value >= 0 && value <= maximum;
 const isArrayOf = (value, isItem) =>
   Array.isArray(value) && value.every(item => item !== null && isItem(item));
 const isMapOf = (value, isItem) =>
   isPlainObject(value) && isArrayOf(Object.values(value), isItem);
 
+// The Kotlin core refuses a policy with a choice or a rule out of range, and
+// then screens no call.
 const isChoice = choice =>
   PROFILE_IDS.includes(choice.profile) &&
-  Number.isFinite(choice.chosenAt) &&
+  Number.isSafeInteger(choice.chosenAt) &&
   isTimestamp(choice.endsAt);
 
 const isRule = rule =>
   isString(rule.id) &&
   PROFILE_IDS.includes(rule.profile) &&
-  isArrayOf(rule.days, Number.isInteger) &&
-  Number.isInteger(rule.startMinute) &&
-  Number.isInteger(rule.endMinute);
+  isArrayOf(rule.days, day => isIntegerUpTo(day, 6)) &&
+  isIntegerUpTo(rule.startMinute, MINUTES_PER_DAY - 1) &&
+  isIntegerUpTo(rule.endMinute, MINUTES_PER_DAY) &&
+  isBoolean(rule.isEnabled);
 
-const isNumber = number => isString(number.raw) && isString(number.normalized);
+const isNumber = number =>
+  isString(number.raw) && isString(number.normalized) && isString(number.label);
 
 const isContact = contact =>
   isString(contact.id) &&
   isString(contact.displayName) &&
   isString(contact.foldedName) &&
+  isStringOrNull(contact.photoUri) &&
   isArrayOf(contact.numbers, isNumber);
 
 const isEvent = event =>
   isString(event.id) &&
   isString(event.normalized) &&
   isString(event.receivedAt) &&
+  !Number.isNaN(Date.parse(event.receivedAt)) &&
+  ['allowed', 'rejected', 'bypassed'].includes(event.decision) &&
   PROFILE_IDS.includes(event.profile);
 
 /**
@@ -75,7 +86,9 @@ export const COLLECTIONS = {
   addressBook: {
     label: 'synced contacts',
     defaultValue: { regionCode: null, contacts: [] },
-    isValid: addressBook => isArrayOf(addressBook?.contacts, isContact),
+    isValid: addressBook =>
+      isArrayOf(addressBook?.contacts, isContact) &&
+      isStringOrNull(addressBook.regionCode),
   },
   contactsSyncedAt: {
     label: 'last sync time',
@@ -116,3 +129,9 @@ export const DEFAULT_DATA = mapValues(
   COLLECTIONS,
   collection => collection.defaultValue,
 );
+
+/** What stands in for an unreadable collection. Only Onboarding creates the settings, so it is over. */
+export const FALLBACK_DATA = {
+  ...DEFAULT_DATA,
+  settings: { ...DEFAULT_DATA.settings, onboardingDone: true },
+};

@@ -63,13 +63,13 @@ const findNearestCandidate = (candidates, entry, time, regionCode) => {
   if (entry.type === 'outgoing' || candidates.length === 0) {
     return undefined;
   }
-  const normalized = normalizeNumber(entry.number, regionCode);
+  // Most logged numbers match as they are, which saves parsing them.
+  const hasSameCaller = ({ normalized }) =>
+    isSameCaller(normalized, entry.number) ||
+    isSameCaller(normalized, normalizeNumber(entry.number, regionCode));
   const getDistance = candidate => Math.abs(candidate.time - time);
   return candidates
-    .filter(
-      ({ event, isJoined }) =>
-        !isJoined && isSameCaller(event.normalized, normalized),
-    )
+    .filter(({ event, isJoined }) => !isJoined && hasSameCaller(event))
     .sort((first, second) => getDistance(first) - getDistance(second))[0];
 };
 

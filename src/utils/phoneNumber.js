@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import {
   PhoneNumber,
   formatIncompletePhoneNumber,
@@ -6,6 +7,7 @@ import {
   parseIncompletePhoneNumber,
   parsePhoneNumberFromString,
 } from 'libphonenumber-js';
+import memoizeOne from 'memoize-one';
 
 export const SUFFIX_LENGTH = 9;
 
@@ -20,7 +22,31 @@ export const getParserRegion = regionCode =>
 
 // Checks the lengths of the calling code, as Kotlin's libphonenumber does. Those
 // of `parsed.country` differ: Canada's accept a number without its area code.
-const hasPossibleLength = parsed => new PhoneNumber(parsed.number).isPossible();
+const hasPossibleLength = memoize(
+  parsed => new PhoneNumber(parsed.number).isPossible(),
+  {
+    getCacheKey: parsed =>
+      `${parsed.countryCallingCode} ${parsed.nationalNumber.length}`,
+  },
+);
+
+// Memoized because a row normalizes its number and then formats it.
+const parseNumber = memoizeOne((raw, regionCode) => {
+  const digits = parseIncompletePhoneNumber(
+    raw
+      .replace(POST_DIAL_TAIL, '')
+      .replace(EXTENSION_TAIL, '$1')
+      .replace('＋', '+'),
+  );
+  const parsed = parsePhoneNumberFromString(
+    digits,
+    getParserRegion(regionCode),
+  );
+  return {
+    digits: digits === '+' ? '' : digits,
+    possibleNumber: parsed && hasPossibleLength(parsed) ? parsed : null,
+  };
+});
 
 /**
  * Returns the E.164 form of `raw`, its digits if it is not a possible number in
@@ -30,20 +56,8 @@ export const normalizeNumber = (raw, regionCode) => {
   if (!raw || WITHHELD_MARKER.test(raw)) {
     return '';
   }
-  const digits = parseIncompletePhoneNumber(
-    raw
-      .replace(POST_DIAL_TAIL, '')
-      .replace(EXTENSION_TAIL, '$1')
-      .replace('＋', '+'),
-  );
-  if (digits === '+') {
-    return '';
-  }
-  const parsed = parsePhoneNumberFromString(
-    digits,
-    getParserRegion(regionCode),
-  );
-  return parsed && hasPossibleLength(parsed) ? parsed.number : digits;
+  const { digits, possibleNumber } = parseNumber(raw, regionCode);
+  return possibleNumber?.number ?? digits;
 };
 
 export const hasSuffix = normalized =>
@@ -64,18 +78,14 @@ export const formatNumber = (raw, regionCode) => {
   if (isServiceCode(raw) || EXTENSION_TAIL.test(raw)) {
     return raw;
   }
-  const region = getParserRegion(regionCode);
-  const [tail = ''] = raw.match(POST_DIAL_TAIL) ?? [];
-  const parsed = parsePhoneNumberFromString(
-    raw.replace(POST_DIAL_TAIL, ''),
-    region,
-  );
-  if (!parsed?.isPossible()) {
+  const { possibleNumber } = parseNumber(raw, regionCode);
+  if (!possibleNumber) {
     return raw;
   }
-  const isDomestic = parsed.getPossibleCountries().includes(region);
+  const [tail = ''] = raw.match(POST_DIAL_TAIL) ?? [];
+  const isDomestic = possibleNumber.getPossibleCountries().includes(regionCode);
   return (
-    (isDomestic ? parsed.formatNational() : parsed.formatInternational()) + tail
+    possibleNumber.format(isDomestic ? 'NATIONAL' : 'INTERNATIONAL') + tail
   );
 };
 

@@ -9,12 +9,15 @@ export const KEY_LETTERS = {
   9: 'wxyz',
 };
 
-const DIGITS_BY_LETTER = Object.fromEntries(
-  Object.entries(KEY_LETTERS).flatMap(([digit, letters]) =>
-    [...letters].map(letter => [letter, digit]),
+const DIGITS_BY_CHARACTER = Object.fromEntries(
+  [...'0123456789'].flatMap(digit =>
+    [digit, ...(KEY_LETTERS[digit] ?? '')].map(character => [character, digit]),
   ),
 );
 
 /** Spells lowercase `text` on the keypad. Digits stay, and other characters are dropped. */
 export const toKeypadDigits = text =>
-  text.replace(/\D/g, character => DIGITS_BY_LETTER[character] ?? '');
+  text
+    .split('')
+    .map(character => DIGITS_BY_CHARACTER[character] ?? '')
+    .join('');

@@ -27,16 +27,15 @@ export const getNumberPatterns = (text, regionCode) => {
   const international = formatter.getNumberValue();
   const withoutTrunkPrefix = digits.replace(/^0+/, '');
 
-  const patterns = [digits];
-  if (international && !international.includes(digits)) {
-    patterns.push(international);
-  }
-  if (
-    withoutTrunkPrefix !== digits &&
+  // A pattern that contains another finds nothing more, so it is left out.
+  const nationalPattern =
     withoutTrunkPrefix.length >= MIN_FOREIGN_NATIONAL_LENGTH
-  ) {
-    patterns.push(withoutTrunkPrefix);
-  }
+      ? withoutTrunkPrefix
+      : digits;
+  const patterns =
+    international && !international.includes(nationalPattern)
+      ? [nationalPattern, international]
+      : [nationalPattern];
   return {
     anywhere: patterns,
     atStart: [START_MARK + digits, international].filter(Boolean),

@@ -1,10 +1,12 @@
 import { deburr, upperFirst } from 'es-toolkit/string';
 
+export const WORD_SEPARATOR = /[\s\-.,(/]+/;
+
 const LEADING_LETTER = /^\p{L}/u;
 const MAX_INLINE_NAME_LENGTH = 40;
 
 /** Removes case and accents: "Łucja Kjær" becomes "lucja kjaer". */
-export const foldText = text => deburr(text).toLowerCase().replaceAll('’', "'");
+export const foldText = text => deburr(text.toLowerCase()).replaceAll('’', "'");
 
 /** Returns the first character of `text` if it is a letter, else ''. */
 export const getLeadingLetter = text => text.match(LEADING_LETTER)?.[0] ?? '';

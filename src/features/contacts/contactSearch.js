@@ -4,21 +4,28 @@ import {
   getNumberPatterns,
   getNumberSearchText,
 } from '../../utils/numberSearch';
-import { createMatcher, rankMatches } from '../../utils/rankMatches';
-import { foldText } from '../../utils/text';
+import {
+  createMatcher,
+  createSearchIndex,
+  findMatches,
+  rankMatches,
+} from '../../utils/rankMatches';
+import { foldText, WORD_SEPARATOR } from '../../utils/text';
 
 const LETTER = /\p{L}/u;
 
-/** The leading space lets `includes` test for the start of any word. */
+/** A space precedes every word, so that `includes` can test for the start of one. */
 const getSearchText = ({ foldedName, numbers }) =>
-  ` ${foldedName}${numbers.map(getNumberSearchText).join('')}`;
+  ['']
+    .concat(foldedName.split(WORD_SEPARATOR), numbers.map(getNumberSearchText))
+    .join(' ');
 
-/** Returns one search text per contact, the same until the contacts change. */
+/** @returns {SearchIndex} The same until the contacts change. */
 export const indexForSearch = memoizeOne(contacts =>
-  contacts.map(getSearchText),
+  createSearchIndex(contacts, getSearchText),
 );
 
-const createQueryMatchers = (query, regionCode) => {
+export const createQueryMatchers = (query, regionCode) => {
   if (!LETTER.test(query) && parseDigits(query) !== '') {
     const { anywhere, atStart } = getNumberPatterns(query, regionCode);
     return {
@@ -26,14 +33,19 @@ const createQueryMatchers = (query, regionCode) => {
       matchesAtStart: createMatcher(atStart),
     };
   }
-  const words = foldText(query).trim().split(/\s+/);
+  const words = foldText(query).split(WORD_SEPARATOR).filter(Boolean);
   return {
     matches:
       words.length === 1
         ? createMatcher(words)
-        : text => words.every(word => text.includes(word)),
-    matchesAtStart: createMatcher([` ${words[0]}`]),
+        : ({ text }) => words.every(word => text.includes(word)),
+    matchesAtStart: createMatcher([` ${words[0] ?? ''}`]),
   };
+};
+
+const findItems = (searchIndex, query, regionCode) => {
+  const { matches, matchesAtStart } = createQueryMatchers(query, regionCode);
+  return rankMatches(findMatches(searchIndex, matches), matchesAtStart);
 };
 
 /**
@@ -41,17 +53,13 @@ const createQueryMatchers = (query, regionCode) => {
  * number in any spelling. Matches at the start of a word or number come first.
  */
 export const searchContacts = (contacts, query, regionCode) =>
-  rankMatches(
-    contacts,
-    indexForSearch(contacts),
-    createQueryMatchers(query, regionCode),
-  );
+  findItems(indexForSearch(contacts), query, regionCode);
 
 export const searchNumbers = (normalizedNumbers, query, regionCode) =>
-  rankMatches(
-    normalizedNumbers,
-    normalizedNumbers.map(normalized =>
+  findItems(
+    createSearchIndex(normalizedNumbers, normalized =>
       getNumberSearchText({ raw: normalized, normalized }),
     ),
-    createQueryMatchers(query, regionCode),
+    query,
+    regionCode,
   );

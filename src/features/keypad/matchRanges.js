@@ -1,8 +1,9 @@
 import { toKeypadDigits } from '../../utils/keypadLetters';
-import { foldText } from '../../utils/text';
-import { WORD_SEPARATOR } from './suggestions';
+import { foldText, WORD_SEPARATOR } from '../../utils/text';
 
 /** @typedef {{start: number, end: number}} TextRange */
+
+const LEADING_ACCENTS = /^\p{M}*/u;
 
 /** Spells `text` on the keypad, with the index in `text` of each digit. */
 const spellWithIndexes = text => {
@@ -17,10 +18,12 @@ const spellWithIndexes = text => {
   };
 };
 
-const toRange = (indexes, offset, length) => ({
-  start: indexes[offset],
-  end: indexes[offset + length - 1] + 1,
-});
+/** The range includes the combining accents of its last letter. */
+const toRange = (text, indexes, offset, length) => {
+  const end = indexes[offset + length - 1] + 1;
+  const [accents] = text.slice(end).match(LEADING_ACCENTS);
+  return { start: indexes[offset], end: end + accents.length };
+};
 
 /** @returns {TextRange | null} The letters that `typedDigits` spell, at a word start if possible. */
 export const findNameRange = (name, typedDigits) => {
@@ -31,7 +34,9 @@ export const findNameRange = (name, typedDigits) => {
       digits.startsWith(typedDigits, offset),
   );
   const offset = wordOffset >= 0 ? wordOffset : digits.indexOf(typedDigits);
-  return offset >= 0 ? toRange(indexes, offset, typedDigits.length) : null;
+  return offset >= 0
+    ? toRange(name, indexes, offset, typedDigits.length)
+    : null;
 };
 
 /**
@@ -49,7 +54,8 @@ export const findNumberRange = (
   for (let skipCount = 0; skipCount <= lastSkipCount; skipCount += 1) {
     const offset = digits.indexOf(typedDigits.slice(skipCount));
     if (offset >= 0) {
-      return toRange(indexes, offset, typedDigits.length - skipCount);
+      const length = typedDigits.length - skipCount;
+      return toRange(formattedNumber, indexes, offset, length);
     }
   }
   return null;

@@ -5,33 +5,57 @@ import {
   getNumberSearchText,
   START_MARK,
 } from '../../utils/numberSearch';
-import { createMatcher, rankMatches } from '../../utils/rankMatches';
+import {
+  createMatcher,
+  createSearchIndex,
+  findMatches,
+  rankMatches,
+} from '../../utils/rankMatches';
+import { WORD_SEPARATOR } from '../../utils/text';
 
 export const MAX_SUGGESTIONS = 30;
-export const WORD_SEPARATOR = /[\s\-.,(/]+/;
 
-// Each indexed word repeats the rest of the name, so their count is limited.
-const MAX_INDEXED_WORDS = 8;
+// Each word start repeats the rest of the name, so their count is limited.
+const MAX_WORD_STARTS = 8;
 
 /** Spells the name from each word on, so that a match can run across words. */
-const getNameSearchText = foldedName => {
-  const words = foldedName
-    .split(WORD_SEPARATOR, MAX_INDEXED_WORDS)
-    .map(toKeypadDigits);
+const listNameSpellings = foldedName => {
+  const words = foldedName.split(WORD_SEPARATOR).map(toKeypadDigits);
   return words
-    .map((_, index) => START_MARK + words.slice(index).join(''))
-    .join('');
+    .slice(0, MAX_WORD_STARTS)
+    .map((_, index) => START_MARK + words.slice(index).join(''));
 };
 
-/** Returns one search text per contact; '' for a contact that cannot be called. */
+const getSearchText = ({ foldedName, numbers }) =>
+  listNameSpellings(foldedName)
+    .concat(numbers.map(getNumberSearchText))
+    .join('');
+
+/** @returns {SearchIndex} Of the contacts that can be called. */
 export const indexForKeypad = memoizeOne(contacts =>
-  contacts.map(({ foldedName, numbers }) =>
-    numbers.length === 0
-      ? ''
-      : getNameSearchText(foldedName) +
-        numbers.map(getNumberSearchText).join(''),
+  createSearchIndex(
+    contacts.filter(contact => contact.numbers.length > 0),
+    getSearchText,
   ),
 );
+
+export const createKeypadMatchers = (dialString, regionCode) => {
+  const { anywhere, atStart } = getNumberPatterns(dialString, regionCode);
+  // No name is spelled with a plus, so only the normalized numbers can match one.
+  const isInternational = dialString.startsWith('+');
+  return {
+    matches: createMatcher(isInternational ? [dialString] : anywhere),
+    matchesAtStart: createMatcher(atStart),
+  };
+};
+
+const selectNumber = ({ numbers }, { matches, matchesAtStart }) => {
+  const entries = numbers.map(number => ({
+    item: number,
+    text: getNumberSearchText(number),
+  }));
+  return rankMatches(entries.filter(matches), matchesAtStart)[0] ?? numbers[0];
+};
 
 /**
  * Returns up to MAX_SUGGESTIONS `{ contact, number }` for the typed digits.
@@ -41,23 +65,10 @@ export const findSuggestions = (contacts, dialString, regionCode) => {
   if (!/^\+?\d+$/.test(dialString)) {
     return [];
   }
-  const patterns = getNumberPatterns(dialString, regionCode);
-  // No name is spelled with a plus, so only the normalized numbers can match one.
-  const isInternational = dialString.startsWith('+');
-  const matches = createMatcher(
-    isInternational ? [dialString] : patterns.anywhere,
-  );
-  const matchesAtStart = createMatcher(patterns.atStart);
-
+  const matchers = createKeypadMatchers(dialString, regionCode);
   return rankMatches(
-    contacts,
-    indexForKeypad(contacts),
-    { matches, matchesAtStart },
+    findMatches(indexForKeypad(contacts), matchers.matches),
+    matchers.matchesAtStart,
     MAX_SUGGESTIONS,
-  ).map(contact => ({
-    contact,
-    number:
-      contact.numbers.find(number => matches(getNumberSearchText(number))) ??
-      contact.numbers[0],
-  }));
+  ).map(contact => ({ contact, number: selectNumber(contact, matchers) }));
 };

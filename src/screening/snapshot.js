@@ -33,14 +33,16 @@ export const buildTagTable = ({ addressBook, contactTags, numberTags }) => {
   const suffix = {};
   callerIndex.tagEntries.forEach((_, matchKey) => {
     const entries = getEntries(callerIndex, matchKey);
-    const suffixTag = hasSuffix(matchKey)
-      ? selectEntry(entries, null).tag
-      : 'untagged';
+    const bestEntry = selectEntry(entries, null);
+    const suffixTag = hasSuffix(matchKey) ? bestEntry.tag : 'untagged';
     if (suffixTag !== 'untagged') {
       suffix[matchKey] = suffixTag;
     }
     entries.forEach(({ normalized }) => {
-      const { tag } = selectEntry(entries, normalized);
+      const { tag } =
+        normalized === bestEntry.normalized
+          ? bestEntry
+          : selectEntry(entries, normalized);
       if (tag !== suffixTag) {
         exact[normalized] = tag;
       }

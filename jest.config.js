@@ -3,7 +3,7 @@ module.exports = {
   testEnvironment: './test/jest/TimeZoneEnvironment.js',
   testMatch: ['**/*.test.js'],
   modulePathIgnorePatterns: ['<rootDir>/build/'],
-  testTimeout: 120000,
+  testTimeout: 60000,
   haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
   resolver: './test/jest/resolver.js',
   setupFiles: [

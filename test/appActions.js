@@ -3,8 +3,11 @@ import { actAndSettle } from './renderApp';
 
 const KEY_NAMES = { '*': 'Star', '#': 'Pound' };
 
+// The handler's promise is not returned: it can stay pending until a sheet closes.
 export const press = (name, role = 'button') =>
-  actAndSettle(() => fireEvent.press(screen.getByRole(role, { name })));
+  actAndSettle(() => {
+    fireEvent.press(screen.getByRole(role, { name }));
+  });
 
 export const choose = name => press(name, 'radio');
 

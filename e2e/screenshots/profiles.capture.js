@@ -19,7 +19,7 @@ test('profiles', async ({ app, capture }) => {
   await app.press(/^1 hour/);
   await capture('dashboard-timed');
   await app.simulate('failMethod', 'storage.setMany', { isOnce: true });
-  await app.choose('Meeting');
+  await app.press('Meeting', 'radio');
   await capture('dashboard-error-toast');
 });
 

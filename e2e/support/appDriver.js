@@ -1,7 +1,16 @@
+const { expect } = require('@playwright/test');
+const { escapeRegExp } = require('es-toolkit/string');
+
 /** A Wednesday morning in the browser's time zone. */
 const START_TIME = '2027-01-13T09:41:00-08:00';
 
 const KEY_NAMES = { '*': 'Star', '#': 'Pound' };
+const REQUIREMENT_NAMES = [
+  'Contacts',
+  'Phone',
+  'Call Log',
+  'Default phone app',
+];
 const SWIPE_DISTANCE = 190;
 
 /** Operates the preview as its owner would, and the simulator as the world would. */
@@ -9,6 +18,13 @@ const createAppDriver = page => {
   const findByRole = (role, name) =>
     page.getByRole(role, { name, exact: true }).filter({ visible: true });
   const press = (name, role = 'button') => findByRole(role, name).click();
+
+  /** Calls `window.simulator[method](...args)`. */
+  const simulate = (method, ...args) =>
+    page.evaluate(call => window.simulator[call.method](...call.args), {
+      method,
+      args,
+    });
 
   return {
     findByRole,
@@ -23,14 +39,28 @@ const createAppDriver = page => {
       await page.getByRole('button', { name: /^(Menu|Skip)$/ }).waitFor();
     },
 
-    /** Calls `window.simulator[method](...args)`. */
-    simulate: (method, ...args) =>
-      page.evaluate(call => window.simulator[call.method](...call.args), {
-        method,
-        args,
-      }),
+    simulate,
 
-    choose: name => press(name, 'radio'),
+    /** Rings the phone, and resolves to the decision. */
+    receiveCall: async number =>
+      (await simulate('receiveCall', { number })).decision,
+
+    /** The Recents rows whose label starts with `text`: the caller, then the outcome. */
+    findRecentsRows: text =>
+      page.getByLabel(new RegExp(`^${escapeRegExp(text)}`)),
+
+    /** Selects an option, and waits until the app shows it as selected. */
+    choose: async name => {
+      await press(name, 'radio');
+      await expect(findByRole('radio', name)).toBeChecked();
+    },
+
+    completeOnboarding: async () => {
+      for (const name of REQUIREMENT_NAMES) {
+        await press(`Grant ${name}`);
+      }
+      await press('Continue');
+    },
 
     openTab: name => press(new RegExp(`^${name}`), 'tab'),
 

@@ -4,21 +4,52 @@ import { AppText } from '../../../components/common/AppText';
 import { Avatar } from '../../../components/common/Avatar';
 import { TagBadge } from '../../../components/common/TagBadge';
 import { CALL_KIND_APPEARANCE } from '../../../constants/appearance';
-import { SPACE } from '../../../constants/layout';
+import { SCREEN_MARGIN, SIZE, SPACE } from '../../../constants/layout';
 import { useCompactLayout } from '../../../hooks/useCompactLayout';
+import { useSimLabel } from '../../../hooks/useSimLabel';
+import { useTimeFormat } from '../../../hooks/useTimeFormat';
+import { describeCallKind } from '../../../screening/decisionText';
+import { formatDuration } from '../../../utils/dateFormat';
+
+const NARROW_AVATAR_SIZE = 40;
 
 // No-break spaces keep "SIM 1" whole when the line wraps.
 const formatDetail = detail => ` · ${detail.replaceAll(' ', '\u00A0')}`;
 
-/** The visible content of a Recents row. `details` follow `outcome` on the second line. */
-export const CallSummary = ({ caller, kind, outcome, details, time }) => {
+/**
+ * The content of a Recents row, as one accessibility element. `actions` is a
+ * list of `{ name, label, perform }`.
+ */
+export const CallSummary = ({ row, caller, actions }) => {
   const { isNarrow } = useCompactLayout();
-  const { icon, color, isAlert } = CALL_KIND_APPEARANCE[kind];
+  const simLabel = useSimLabel(row.simSlot);
+  const time = useTimeFormat().formatTime(row.time);
+  const { icon, color, isAlert } = CALL_KIND_APPEARANCE[row.kind];
+  const kindLabel = describeCallKind(row);
+  const duration = row.durationSec > 0 ? formatDuration(row.durationSec) : null;
+  const details = [
+    row.event?.decision === 'bypassed' && 'Bypassed',
+    simLabel,
+  ].filter(Boolean);
+
   return (
-    <>
-      <Avatar {...caller.avatar} size={isNarrow ? 40 : undefined} />
+    <View
+      accessible
+      aria-label={[caller.title, kindLabel, duration, ...details, time]
+        .filter(Boolean)
+        .join(', ')}
+      accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
+      onAccessibilityAction={({ nativeEvent }) =>
+        actions.find(({ name }) => name === nativeEvent.actionName)?.perform()
+      }
+      style={styles.summary}
+    >
+      <Avatar
+        {...caller.avatar}
+        size={isNarrow ? NARROW_AVATAR_SIZE : SIZE.avatar}
+      />
       <View style={styles.lines}>
-        <View style={styles.line}>
+        <View style={styles.titleLine}>
           <AppText variant="rowTitle" numberOfLines={1} style={styles.title}>
             {caller.title}
           </AppText>
@@ -35,7 +66,7 @@ export const CallSummary = ({ caller, kind, outcome, details, time }) => {
               variant="secondary"
               color={isAlert ? color : 'secondaryText'}
             >
-              {outcome}
+              {duration ?? kindLabel}
             </AppText>
             {isNarrow
               ? `\n${[time, ...details].join(' · ')}`
@@ -48,13 +79,21 @@ export const CallSummary = ({ caller, kind, outcome, details, time }) => {
           {time}
         </AppText>
       )}
-    </>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
+  summary: {
+    minHeight: SIZE.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingLeft: SCREEN_MARGIN,
+    paddingVertical: SPACE.sm,
+  },
   lines: { flex: 1, gap: 3 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flexShrink: 1 },
   outcomeLine: { flexDirection: 'row', gap: SPACE.xs },
   outcome: { flex: 1 },

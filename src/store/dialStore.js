@@ -8,7 +8,10 @@ const FAILURE_MESSAGES = {
   call_failed: 'Couldn’t place the call. Try again.',
 };
 
-/** A repeat of a request within this time, with no call ended since, is a double tap. */
+/**
+ * A second request within this time, with no call ended since, is a double tap.
+ * Its number can differ: dialing clears the keypad, which changes the suggestions.
+ */
 const DOUBLE_TAP_MS = 1000;
 
 /** Returns the slot to dial with, null for the system's choice, or 'ask'. */
@@ -27,17 +30,22 @@ export const createDialStore = (
   { telecom, clock },
   { toastStore, deviceStore, dataStore, callStore, callLogStore },
 ) =>
-  createStore((set, get) => {
+  createStore(set => {
     const { showToast } = toastStore.getState();
     let lastRequest = null;
+    let lastDialed = null;
     let resolveSimChoice = () => {};
 
     // A failed check counts as an emergency, because `placeCall` checks again.
     const isEmergencyNumber = number =>
       telecom.isEmergencyNumber(number).catch(() => true);
 
-    const isDoubleTap = request =>
-      lastRequest?.number === request.number &&
+    const recordRequest = endedCallCount => {
+      lastRequest = { requestedAt: clock.now(), endedCallCount };
+    };
+
+    const isDoubleTap = () =>
+      lastRequest !== null &&
       Math.abs(clock.now() - lastRequest.requestedAt) < DOUBLE_TAP_MS &&
       lastRequest.endedCallCount === callStore.getState().endedCallCount;
 
@@ -85,13 +93,16 @@ export const createDialStore = (
     };
 
     const dialRequest = async request => {
-      if (isDoubleTap(request)) {
+      if (isDoubleTap()) {
         return false;
       }
       const { endedCallCount } = callStore.getState();
-      lastRequest = { ...request, requestedAt: clock.now(), endedCallCount };
+      recordRequest(endedCallCount);
       const isPlaced = await placeCall(request);
-      if (!isPlaced) {
+      if (isPlaced) {
+        // The SIM sheet may have been open for longer than DOUBLE_TAP_MS.
+        recordRequest(endedCallCount);
+      } else {
         lastRequest = null;
       }
       return isPlaced;
@@ -100,8 +111,6 @@ export const createDialStore = (
     return {
       /** `{ number, isVoicemail }` of the call that awaits a SIM choice. */
       pendingRequest: null,
-      /** Stands in for the call log while it cannot be read. */
-      lastDialedNumber: '',
 
       isEmergencyNumber,
 
@@ -109,7 +118,7 @@ export const createDialStore = (
         const isPlaced = await dialRequest({ number, isVoicemail: false });
         // A service code can hold a PIN.
         if (isPlaced && !isServiceCode(number)) {
-          set({ lastDialedNumber: number });
+          lastDialed = { number, dialedAt: clock.now() };
         }
         return isPlaced;
       },
@@ -122,13 +131,19 @@ export const createDialStore = (
         resolveSimChoice(choice);
       },
 
-      /** Resolves to '' if there is none. */
+      /** Resolves to '' if there is none, or for the second half of a double tap. */
       readLastDialedNumber: async () => {
+        if (isDoubleTap()) {
+          return '';
+        }
         const [entry] = await callLogStore
           .getState()
           .readCallLog({ limit: 1, type: 'outgoing' })
           .catch(() => []);
-        return entry?.number ?? get().lastDialedNumber;
+        // The log lacks a call in progress and, on many phones, emergency calls.
+        const isLogCurrent =
+          entry && Date.parse(entry.date) > (lastDialed?.dialedAt ?? 0);
+        return (isLogCurrent ? entry : lastDialed)?.number ?? '';
       },
     };
   });

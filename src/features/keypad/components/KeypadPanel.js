@@ -29,15 +29,13 @@ export const KeypadPanel = ({ field, onCall }) => {
   });
 
   // A slow press of 1 within a number must type the digit, not start a call.
-  const pressVoicemailKey = () =>
-    field.dialString === '' ? dialVoicemail() : pressKey('1');
+  const voicemailLongPress =
+    field.dialString === ''
+      ? { label: 'Call voicemail', onLongPress: () => dialVoicemail() }
+      : { label: 'Type 1', onLongPress: () => pressKey('1') };
 
   const longPresses = {
-    1: {
-      label: 'Call voicemail',
-      icon: 'voicemail',
-      onLongPress: pressVoicemailKey,
-    },
+    1: { ...voicemailLongPress, icon: 'voicemail' },
     0: createInsertion('+', 'Type plus', '+'),
     '*': createInsertion(',', 'Add a pause', 'PAUSE'),
     '#': createInsertion(';', 'Add a wait', 'WAIT'),

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { IconButton } from '../../../components/common/IconButton';
 import { SIZE } from '../../../constants/layout';
@@ -14,13 +13,11 @@ const getFontSize = (textLength, isNarrow) => {
 export const NumberField = ({ field }) => {
   const colors = useColors();
   const { isNarrow, isShort } = useCompactLayout();
-  const inputRef = useRef(null);
   const isEmpty = field.text === '';
 
   return (
     <View style={[styles.row, isShort && styles.shortRow]}>
       <TextInput
-        ref={inputRef}
         aria-label="Phone number"
         showSoftInputOnFocus={false}
         autoCorrect={false}
@@ -29,12 +26,9 @@ export const NumberField = ({ field }) => {
         value={field.text}
         selection={field.selection}
         onChangeText={field.changeText}
-        onSelectionChange={({ nativeEvent }) => {
-          // Without focus the event comes from a text update, not from the owner.
-          if (inputRef.current.isFocused()) {
-            field.changeSelection(nativeEvent.selection);
-          }
-        }}
+        onSelectionChange={({ nativeEvent }) =>
+          field.changeSelection(nativeEvent.selection)
+        }
         cursorColor={colors.primary}
         selectionColor={colors.primaryMuted}
         style={[

@@ -10,7 +10,7 @@ import { useDialField } from '../useDialField';
 
 export const KeypadScreen = ({ route: { params } }) => {
   const field = useDialField();
-  const { dialString, setNumber, clearNumber } = field;
+  const { dialString, setNumber, fillIfEmpty, clearNumber } = field;
   const dialNumber = useDialStore(state => state.dialNumber);
   const readLastDialedNumber = useDialStore(
     state => state.readLastDialedNumber,
@@ -31,7 +31,7 @@ export const KeypadScreen = ({ route: { params } }) => {
 
   const pressCall = async () =>
     dialString === ''
-      ? setNumber(await readLastDialedNumber())
+      ? fillIfEmpty(await readLastDialedNumber())
       : dialAndClear(dialString);
 
   return (

@@ -22,17 +22,18 @@ export const useCallRouting = (navigationRef, isReady) => {
     if (!isReady) {
       return;
     }
-    const hasNewCall = calls.some(
+    const newCalls = calls.filter(
       call => !previousCalls.current.some(({ id }) => id === call.id),
     );
     previousCalls.current = calls;
     const isOpen = navigationRef.getCurrentRoute().name === ROUTES.call;
 
-    if (!isOpen && calls.length > 0 && (hasNewCall || isLocked)) {
+    // A call that has already failed keeps the toast that says why.
+    if (newCalls.some(call => call.state !== 'disconnected')) {
+      dismissToast();
+    }
+    if (!isOpen && calls.length > 0 && (newCalls.length > 0 || isLocked)) {
       Keyboard.dismiss();
-      if (calls.some(call => call.state !== 'disconnected')) {
-        dismissToast();
-      }
       navigationRef.navigate(ROUTES.call);
     } else if (isOpen && calls.length === 0) {
       navigationRef.dispatch(StackActions.pop());

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { ROUTES, TABS } from '../constants/routes';
-import { selectHasCalls } from '../store/callStore';
+import { selectHasCalls, selectHasRingingCall } from '../store/callStore';
 import {
   useCallStore,
   useDeviceStore,
@@ -14,6 +14,7 @@ export const useLaunchRouting = (navigationRef, isReady) => {
   const openTabs = useLaunchStore(state => state.openTabs);
   const clearRequest = useLaunchStore(state => state.clearLaunchRequest);
   const hasCalls = useCallStore(selectHasCalls);
+  const isRinging = useCallStore(selectHasRingingCall);
   const isOverLockScreen = useDeviceStore(state => state.isLocked) && hasCalls;
 
   useEffect(() => {
@@ -37,6 +38,9 @@ export const useLaunchRouting = (navigationRef, isReady) => {
         ? { screen: TABS.keypad, params: { number: request.number } }
         : { screen: TABS.recents, params: { filter: 'all' } };
     navigationRef.navigate(ROUTES.home, tab, { pop: true });
+    if (isRinging) {
+      navigationRef.navigate(ROUTES.call);
+    }
     clearRequest();
   }, [
     navigationRef,
@@ -44,6 +48,7 @@ export const useLaunchRouting = (navigationRef, isReady) => {
     request,
     phase,
     hasCalls,
+    isRinging,
     isOverLockScreen,
     openTabs,
     clearRequest,

@@ -15,67 +15,88 @@ const describeCallFailure = ({ disconnectCause }) => {
   return message ? disconnectCause.description || message : null;
 };
 
+/** A call moves to the end of `calls` when it ends, so that the last to end is last. */
+const upsertCall = (calls, call) => {
+  const index = calls.findIndex(({ id }) => id === call.id);
+  const hasJustEnded =
+    call.state === 'disconnected' && calls[index]?.state !== 'disconnected';
+  return index < 0 || hasJustEnded
+    ? [...calls.filter(({ id }) => id !== call.id), call]
+    : calls.map(other => (other.id === call.id ? call : other));
+};
+
 export const selectHasCalls = state => state.calls.length > 0;
 
 export const selectHasLiveCalls = state =>
   state.calls.some(call => call.state !== 'disconnected');
 
+export const selectHasRingingCall = state =>
+  state.calls.some(call => call.state === 'ringing');
+
 /** The calls in progress. Only native events change them; actions send commands. */
 export const createCallStore = ({ telecom, clock }, { toastStore }) =>
   createStore((set, get) => {
     const { runWithToast, showToast } = toastStore.getState();
-    let eventCount = 0;
+    const removedCallIds = new Set();
+    const eventCounts = { calls: 0, audio: 0 };
 
     const createCommand =
       (method, verb) =>
       (...args) =>
         runWithToast(() => method(...args), `Couldn’t ${verb}. Try again.`);
 
-    const upsertCall = call => {
-      const { calls } = get();
-      eventCount += 1;
-      set({
-        calls: calls.some(({ id }) => id === call.id)
-          ? calls.map(other => (other.id === call.id ? call : other))
-          : [...calls, call],
-      });
+    const applyEvent = (key, value) => {
+      eventCounts[key] += 1;
+      set({ [key]: value });
     };
 
-    const readCalls = async () => {
-      const previousEventCount = eventCount;
-      const [calls, audio] = await Promise.all([
-        telecom.getCalls(),
-        telecom.getAudioState(),
-      ]);
-      if (eventCount === previousEventCount) {
-        set({ calls, audio });
+    const readState = async (key, read) => {
+      const previousEventCount = eventCounts[key];
+      const value = await read();
+      if (eventCounts[key] === previousEventCount) {
+        set({ [key]: value });
       } else {
         // An event arrived during the read, so the result may be outdated.
-        await readCalls();
+        await readState(key, read);
+      }
+    };
+
+    // Separate reads, so that a ringing call never depends on the audio state.
+    const readCallsAndAudio = () =>
+      Promise.all([
+        readState('calls', telecom.getCalls),
+        readState('audio', telecom.getAudioState),
+      ]);
+
+    const handleCallChanged = call => {
+      if (!removedCallIds.has(call.id)) {
+        applyEvent('calls', upsertCall(get().calls, call));
       }
     };
 
     return {
-      /** `Call` objects as in docs/bridge.md, oldest first. */
+      /** `Call` objects as in docs/bridge.md. The live ones are oldest first. */
       calls: [],
       endedCallCount: 0,
       audio: { isMuted: false, route: 'earpiece', availableRoutes: [] },
 
-      refreshCalls: createCommand(readCalls, 'check for calls'),
-      handleCallChanged: upsertCall,
+      refreshCalls: createCommand(readCallsAndAudio, 'check for calls'),
+      handleCallChanged,
       handleCallRemoved: call => {
-        upsertCall({ ...call, state: 'disconnected' });
-        set({ endedCallCount: get().endedCallCount + 1 });
+        handleCallChanged({ ...call, state: 'disconnected' });
+        removedCallIds.add(call.id);
+        set({ endedCallCount: removedCallIds.size });
         const failureMessage = describeCallFailure(call);
         if (failureMessage) {
           showToast(failureMessage);
         }
+        // Timers stop in the background; `refreshCalls` then drops the call on resume.
         clock.setTimer(
           () => set({ calls: get().calls.filter(({ id }) => id !== call.id) }),
           ENDED_CALL_DISPLAY_MS,
         );
       },
-      handleAudioStateChanged: audio => set({ audio }),
+      handleAudioStateChanged: audio => applyEvent('audio', audio),
 
       answerCall: createCommand(telecom.answer, 'answer the call'),
       declineCall: createCommand(telecom.decline, 'decline the call'),

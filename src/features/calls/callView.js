@@ -38,13 +38,35 @@ export const deriveCallView = calls => {
   const [livePrimaryCall, ...otherCalls] = liveCalls
     .filter(call => !isParticipant(call))
     .sort((first, second) => getPriority(first) - getPriority(second));
-  const primaryCall = livePrimaryCall ?? calls.at(-1) ?? null;
+  const lastEndedCall = calls
+    .filter(call => !calls.some(({ id }) => id === call.parentId))
+    .at(-1);
+  const primaryCall = livePrimaryCall ?? lastEndedCall ?? null;
 
   return {
     primaryCall,
     otherCalls,
     participants: liveCalls.filter(call => call.parentId === primaryCall.id),
   };
+};
+
+/** The tones after a pause can be a PIN, and a call shows over the lock screen. */
+export const getDisplayedNumber = call => call.number.split(/[,;]/)[0];
+
+/** Says what answering does to `otherCalls`, or returns null if nothing. */
+export const describeAnswering = otherCalls => {
+  const currentCall = otherCalls.find(({ state }) =>
+    ['dialing', 'active'].includes(state),
+  );
+  if (!currentCall) {
+    return null;
+  }
+  if (otherCalls.some(({ state }) => state === 'holding')) {
+    return 'Answering ends one of your calls.';
+  }
+  return currentCall.canHold
+    ? 'Answering puts your current call on hold.'
+    : 'Answering ends your current call.';
 };
 
 export const describeCallState = call => {

@@ -1,10 +1,9 @@
 import { useCaller } from '../../hooks/useCaller';
+import { getDisplayedNumber } from './callView';
 
 /** As `useCaller`, but a conference and voicemail are named instead of being private. */
 export const useCallParty = call => {
-  // The tones after a pause can be a PIN, and this shows over the lock screen.
-  const [number] = call.number.split(/[,;]/);
-  const caller = useCaller(number, call.callerName);
+  const caller = useCaller(getDisplayedNumber(call), call.callerName);
   if (call.isConference) {
     return {
       ...caller,

@@ -11,26 +11,11 @@ const ROUTES = {
   bluetooth: { label: 'Bluetooth', icon: 'bluetooth-audio' },
 };
 
-/** A speaker switch, or with a headset or Bluetooth device a choice among the routes. */
-export const AudioRouteControl = ({ disabled }) => {
+const AudioRouteChooser = ({ disabled }) => {
   const { route, availableRoutes } = useCallStore(state => state.audio);
-  const setSpeakerEnabled = useCallStore(state => state.setSpeakerEnabled);
   const setAudioRoute = useCallStore(state => state.setAudioRoute);
   const [isSheetVisible, setSheetVisible] = useState(false);
-  const hasAccessory = ['headset', 'bluetooth'].some(accessory =>
-    availableRoutes.includes(accessory),
-  );
 
-  if (!hasAccessory) {
-    return (
-      <CallControl
-        {...ROUTES.speaker}
-        isOn={route === 'speaker'}
-        disabled={disabled}
-        onPress={() => setSpeakerEnabled(route !== 'speaker')}
-      />
-    );
-  }
   return (
     <>
       <CallControl
@@ -42,7 +27,7 @@ export const AudioRouteControl = ({ disabled }) => {
       <Sheet
         isAllowedWhileLocked
         title="Audio"
-        isVisible={isSheetVisible}
+        isVisible={isSheetVisible && !disabled}
         onClose={() => setSheetVisible(false)}
       >
         {availableRoutes.map(option => (
@@ -62,5 +47,25 @@ export const AudioRouteControl = ({ disabled }) => {
         ))}
       </Sheet>
     </>
+  );
+};
+
+/** A speaker switch, or with a headset or Bluetooth device a choice among the routes. */
+export const AudioRouteControl = ({ disabled }) => {
+  const { route, availableRoutes } = useCallStore(state => state.audio);
+  const setSpeakerEnabled = useCallStore(state => state.setSpeakerEnabled);
+  const hasAccessory = ['headset', 'bluetooth'].some(accessory =>
+    availableRoutes.includes(accessory),
+  );
+
+  return hasAccessory ? (
+    <AudioRouteChooser disabled={disabled} />
+  ) : (
+    <CallControl
+      {...ROUTES.speaker}
+      isOn={route === 'speaker'}
+      disabled={disabled}
+      onPress={() => setSpeakerEnabled(route !== 'speaker')}
+    />
   );
 };

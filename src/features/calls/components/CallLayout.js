@@ -6,6 +6,7 @@ import { CALL_GRADIENT } from '../../../constants/colors';
 import { RADIUS, SCREEN_MARGIN, SPACE } from '../../../constants/layout';
 import { useColors } from '../../../hooks/useColors';
 import { useCompactLayout } from '../../../hooks/useCompactLayout';
+import { getDisplayedNumber } from '../callView';
 import { CallerName } from './CallerName';
 import { OtherCallBanner } from './OtherCallBanner';
 
@@ -39,7 +40,12 @@ export const CallLayout = ({
       <ScrollView contentContainerStyle={styles.content}>
         <ErrorBoundary
           resetKeys={[call.id]}
-          fallback={<CallerName title={call.number || 'Call'} details={[]} />}
+          fallback={
+            <CallerName
+              title={getDisplayedNumber(call) || 'Call'}
+              details={[]}
+            />
+          }
         >
           <View style={styles.topBar}>
             {leadingButton}

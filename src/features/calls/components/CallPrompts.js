@@ -38,12 +38,16 @@ const SimPrompt = ({ call }) => {
 
 const WaitPrompt = ({ call }) => {
   const continuePostDial = useCallStore(state => state.continuePostDial);
+  // The tones can be a PIN.
+  const isLocked = useDeviceStore(state => state.isLocked);
   return (
     <Dialog
       isAllowedWhileLocked
       isVisible
       title="Send these tones?"
-      message={call.postDialWait}
+      message={
+        isLocked ? 'Hidden while your phone is locked.' : call.postDialWait
+      }
       confirm={{
         label: 'Send',
         onPress: () => continuePostDial(call.id, true),

@@ -8,6 +8,7 @@ import { useCompactLayout } from '../../../hooks/useCompactLayout';
 import { useSimLabel } from '../../../hooks/useSimLabel';
 import { useCallStore } from '../../../store/StoreProvider';
 import { formatNumberLabel } from '../../../utils/text';
+import { describeAnswering } from '../callView';
 import { useCallParty } from '../useCallParty';
 import { CallAction } from './CallButtons';
 import { CallerName } from './CallerName';
@@ -49,16 +50,12 @@ const IncomingCaller = ({ call, isWaiting }) => {
   );
 };
 
-const describeAnswering = (activeCall, otherCalls) =>
-  activeCall.canHold && otherCalls.length === 1
-    ? 'Answering puts your current call on hold.'
-    : 'Answering ends one of your calls.';
-
 export const IncomingCall = ({ call, otherCalls }) => {
   const answerCall = useCallStore(state => state.answerCall);
   const declineCall = useCallStore(state => state.declineCall);
   const endCall = useCallStore(state => state.endCall);
   const activeCall = otherCalls.find(({ state }) => state === 'active');
+  const answeringEffect = describeAnswering(otherCalls);
 
   const endAndAnswer = async () => {
     await endCall(activeCall.id);
@@ -67,14 +64,14 @@ export const IncomingCall = ({ call, otherCalls }) => {
 
   const panel = (
     <>
-      {activeCall && (
+      {answeringEffect && (
         <AppText
           variant="secondary"
           color="secondaryText"
           align="center"
           maxFontSizeMultiplier={1.3}
         >
-          {describeAnswering(activeCall, otherCalls)}
+          {answeringEffect}
         </AppText>
       )}
       <View style={styles.actions}>

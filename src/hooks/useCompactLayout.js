@@ -1,12 +1,14 @@
 import { useWindowDimensions } from 'react-native';
 import { COMPACT_WINDOW } from '../constants/layout';
 
-/** A large font scale leaves less room, just as a small window does. */
+/**
+ * `isNarrow` also holds at a large font scale, which leaves a line less room.
+ * `isShort` shrinks controls, so it ignores the font scale.
+ */
 export const useCompactLayout = () => {
   const { width, height, fontScale } = useWindowDimensions();
-  const scale = Math.max(fontScale, 1);
   return {
-    isShort: height / scale <= COMPACT_WINDOW.height,
-    isNarrow: width / scale <= COMPACT_WINDOW.width,
+    isShort: height <= COMPACT_WINDOW.height,
+    isNarrow: width / Math.max(fontScale, 1) <= COMPACT_WINDOW.width,
   };
 };

@@ -23,10 +23,15 @@ export const Banner = ({
     >
       <AppIcon name={icon} size={24} color={tone} />
       <View style={styles.text}>
-        <AppText variant="label" color={tone} style={styles.title}>
+        <AppText
+          variant="label"
+          color={tone}
+          maxFontSizeMultiplier={1.5}
+          style={styles.title}
+        >
           {title}
         </AppText>
-        <AppText variant="secondary" color={tone}>
+        <AppText variant="secondary" color={tone} maxFontSizeMultiplier={1.5}>
           {message}
         </AppText>
       </View>

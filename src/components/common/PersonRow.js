@@ -19,7 +19,7 @@ export const PersonRow = ({
       <AppText variant="rowTitle" align="left" numberOfLines={1}>
         {title}
       </AppText>
-      <AppText variant="secondary" color="secondaryText" numberOfLines={1}>
+      <AppText variant="secondary" color="secondaryText" numberOfLines={2}>
         {subtitle}
       </AppText>
     </View>

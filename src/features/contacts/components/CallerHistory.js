@@ -25,6 +25,7 @@ const HistoryRow = ({ row, now }) => {
   return (
     <TileRow
       accessible
+      hasWideControl
       icon={CALL_KIND_APPEARANCE[row.kind].icon}
       title={describeCallKind(row)}
       subtitle={lines.filter(Boolean).join('\n')}

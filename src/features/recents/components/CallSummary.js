@@ -68,11 +68,14 @@ export const CallSummary = ({ row, caller, actions }) => {
             >
               {duration ?? kindLabel}
             </AppText>
-            {isNarrow
-              ? `\n${[time, ...details].join(' · ')}`
-              : details.map(formatDetail).join('')}
+            {!isNarrow && details.map(formatDetail).join('')}
           </AppText>
         </View>
+        {isNarrow && (
+          <AppText variant="secondary" color="secondaryText">
+            {[time, ...details].join(' · ')}
+          </AppText>
+        )}
       </View>
       {!isNarrow && (
         <AppText variant="secondary" color="secondaryText">
@@ -95,6 +98,6 @@ const styles = StyleSheet.create({
   lines: { flex: 1, gap: 3 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flexShrink: 1 },
-  outcomeLine: { flexDirection: 'row', gap: SPACE.xs },
+  outcomeLine: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   outcome: { flex: 1 },
 });

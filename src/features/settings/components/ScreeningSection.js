@@ -29,6 +29,7 @@ export const ScreeningSection = () => {
           onChange={notifyOnReject => updateSettings({ notifyOnReject })}
         />
         <TileRow
+          hasWideControl
           icon="cancel"
           title="Blocked numbers"
           subtitle="Your phone’s list of callers who never ring, in any profile"

@@ -11,9 +11,13 @@ const NON_ASCII = /[^ -~]/;
 const getDigits = raw =>
   NON_ASCII.test(raw) ? parseDigits(raw) : raw.replace(/\D/g, '');
 
-/** The searchable spellings of a number: as saved, and normalized. */
-export const getNumberSearchText = ({ raw, normalized }) =>
-  START_MARK + getDigits(raw) + START_MARK + normalized;
+/** The searchable spellings of a number: normalized, and as saved if that adds digits. */
+export const getNumberSearchText = ({ raw, normalized }) => {
+  const digits = getDigits(raw);
+  return normalized.endsWith(digits)
+    ? START_MARK + normalized
+    : START_MARK + digits + START_MARK + normalized;
+};
 
 /**
  * Returns the strings to look for when the owner has typed `text`, a whole or

@@ -4,12 +4,7 @@ import {
   getNumberPatterns,
   getNumberSearchText,
 } from '../../utils/numberSearch';
-import {
-  createMatcher,
-  createSearchIndex,
-  findMatches,
-  rankMatches,
-} from '../../utils/rankMatches';
+import { createSearch, rankMatches } from '../../utils/textSearch';
 import { foldText, WORD_SEPARATOR } from '../../utils/text';
 
 const LETTER = /\p{L}/u;
@@ -20,32 +15,26 @@ const getSearchText = ({ foldedName, numbers }) =>
     .concat(foldedName.split(WORD_SEPARATOR), numbers.map(getNumberSearchText))
     .join(' ');
 
-/** @returns {SearchIndex} The same until the contacts change. */
+/** Returns the same search until the contacts change. */
 export const indexForSearch = memoizeOne(contacts =>
-  createSearchIndex(contacts, getSearchText),
+  createSearch(contacts, getSearchText),
 );
 
-export const createQueryMatchers = (query, regionCode) => {
+export const parseQuery = (query, regionCode) => {
   if (!LETTER.test(query) && parseDigits(query) !== '') {
     const { anywhere, atStart } = getNumberPatterns(query, regionCode);
-    return {
-      matches: createMatcher(anywhere),
-      matchesAtStart: createMatcher(atStart),
-    };
+    return { terms: [anywhere], startTerm: atStart };
   }
   const words = foldText(query).split(WORD_SEPARATOR).filter(Boolean);
   return {
-    matches:
-      words.length === 1
-        ? createMatcher(words)
-        : ({ text }) => words.every(word => text.includes(word)),
-    matchesAtStart: createMatcher([` ${words[0] ?? ''}`]),
+    terms: words.map(word => [word]),
+    startTerm: [` ${words[0] ?? ''}`],
   };
 };
 
-const findItems = (searchIndex, query, regionCode) => {
-  const { matches, matchesAtStart } = createQueryMatchers(query, regionCode);
-  return rankMatches(findMatches(searchIndex, matches), matchesAtStart);
+const findItems = (findMatches, query, regionCode) => {
+  const { terms, startTerm } = parseQuery(query, regionCode);
+  return rankMatches(findMatches(terms), startTerm);
 };
 
 /**
@@ -57,7 +46,7 @@ export const searchContacts = (contacts, query, regionCode) =>
 
 export const searchNumbers = (normalizedNumbers, query, regionCode) =>
   findItems(
-    createSearchIndex(normalizedNumbers, normalized =>
+    createSearch(normalizedNumbers, normalized =>
       getNumberSearchText({ raw: normalized, normalized }),
     ),
     query,

@@ -5,12 +5,7 @@ import {
   getNumberSearchText,
   START_MARK,
 } from '../../utils/numberSearch';
-import {
-  createMatcher,
-  createSearchIndex,
-  findMatches,
-  rankMatches,
-} from '../../utils/rankMatches';
+import { createSearch, rankMatches } from '../../utils/textSearch';
 import { WORD_SEPARATOR } from '../../utils/text';
 
 export const MAX_SUGGESTIONS = 30;
@@ -31,30 +26,27 @@ const getSearchText = ({ foldedName, numbers }) =>
     .concat(numbers.map(getNumberSearchText))
     .join('');
 
-/** @returns {SearchIndex} Of the contacts that can be called. */
+/** Returns a search of the contacts that can be called. */
 export const indexForKeypad = memoizeOne(contacts =>
-  createSearchIndex(
+  createSearch(
     contacts.filter(contact => contact.numbers.length > 0),
     getSearchText,
   ),
 );
 
-export const createKeypadMatchers = (dialString, regionCode) => {
+export const getKeypadTerms = (dialString, regionCode) => {
   const { anywhere, atStart } = getNumberPatterns(dialString, regionCode);
   // No name is spelled with a plus, so only the normalized numbers can match one.
   const isInternational = dialString.startsWith('+');
   return {
-    matches: createMatcher(isInternational ? [dialString] : anywhere),
-    matchesAtStart: createMatcher(atStart),
+    terms: [isInternational ? [dialString] : anywhere],
+    startTerm: atStart,
   };
 };
 
-const selectNumber = ({ numbers }, { matches, matchesAtStart }) => {
-  const entries = numbers.map(number => ({
-    item: number,
-    text: getNumberSearchText(number),
-  }));
-  return rankMatches(entries.filter(matches), matchesAtStart)[0] ?? numbers[0];
+const selectNumber = ({ numbers }, terms, startTerm) => {
+  const matches = createSearch(numbers, getNumberSearchText)(terms);
+  return rankMatches(matches, startTerm)[0] ?? numbers[0];
 };
 
 /**
@@ -65,10 +57,10 @@ export const findSuggestions = (contacts, dialString, regionCode) => {
   if (!/^\+?\d+$/.test(dialString)) {
     return [];
   }
-  const matchers = createKeypadMatchers(dialString, regionCode);
-  return rankMatches(
-    findMatches(indexForKeypad(contacts), matchers.matches),
-    matchers.matchesAtStart,
-    MAX_SUGGESTIONS,
-  ).map(contact => ({ contact, number: selectNumber(contact, matchers) }));
+  const { terms, startTerm } = getKeypadTerms(dialString, regionCode);
+  const matches = indexForKeypad(contacts)(terms);
+  return rankMatches(matches, startTerm, MAX_SUGGESTIONS).map(contact => ({
+    contact,
+    number: selectNumber(contact, terms, startTerm),
+  }));
 };

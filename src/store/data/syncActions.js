@@ -16,7 +16,7 @@ import { hasUnreadableTags } from './snapshotFiles';
 const SYNC_FAILURE_MESSAGE = 'Couldn’t sync your contacts. Try again.';
 
 // Parsing numbers is the slow step. One batch stays well under 50 ms.
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 100;
 
 export const createSyncActions = ({
   services,

@@ -39,7 +39,7 @@ const IncomingCaller = ({ call, isWaiting }) => {
         title={party.title}
         details={[
           party.contact && formatNumberLabel(party.label),
-          party.name && party.formattedNumber,
+          party.name && party.getFormattedNumber(),
         ]}
       />
       <CallPill icon={tag.icon}>{tag.icon ? tag.label : 'Untagged'}</CallPill>

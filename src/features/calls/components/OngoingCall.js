@@ -28,7 +28,7 @@ const OngoingCaller = ({ call, hasAvatar }) => {
       {hasAvatar && <Avatar {...party.avatar} size={isShort ? 64 : 104} />}
       <CallerName
         title={party.title}
-        details={[party.name && party.formattedNumber, simLabel]}
+        details={[party.name && party.getFormattedNumber(), simLabel]}
       />
       <CallPill variant="rowTitle">
         {describeCallState(call)}

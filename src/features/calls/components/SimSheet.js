@@ -7,11 +7,11 @@ import { useCallParty } from '../useCallParty';
 /** `call` needs only `number` and `isVoicemail`. */
 export const SimSheet = ({ call, onSelect, ...sheetProps }) => {
   const simSlots = useDeviceStore(state => state.simSlots);
-  const { title, name, formattedNumber } = useCallParty(call);
+  const { title, name, getFormattedNumber } = useCallParty(call);
   return (
     <Sheet
       title="Call with"
-      subtitle={name ? `${name} · ${formattedNumber}` : title}
+      subtitle={name ? `${name} · ${getFormattedNumber()}` : title}
       {...sheetProps}
     >
       {simSlots.map(({ slot, carrierName }) => (

@@ -24,7 +24,7 @@ export const NumberRow = ({ number: { raw, label }, tag }) => {
   const dialNumber = useDialStore(state => state.dialNumber);
   const composeMessage = useSystemStore(state => state.composeMessage);
   const copyNumber = useSystemStore(state => state.copyNumber);
-  const text = caller.formattedNumber || raw;
+  const text = caller.getFormattedNumber() || raw;
 
   return (
     <View style={styles.row}>

@@ -72,6 +72,8 @@ test('a keypad key types at the cursor', async ({ app, page }) => {
   await app.openTab('Keypad');
   const field = page.getByLabel('Phone number');
   await field.fill('415555012');
+  // The field ignores the selection events that directly follow an edit.
+  await app.simulate('advanceClock', 1);
   await field.press('ArrowLeft');
 
   await app.typeOnKeypad('3');

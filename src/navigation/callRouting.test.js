@@ -9,16 +9,18 @@ import {
 } from '../../test/appActions';
 import {
   answerCallFrom,
-  getButton,
   getCallStates,
-  getHeading,
   getNumberField,
   hangUp,
-  INCLUDE_HIDDEN,
   longPress,
   pressBack,
-  queryButton,
 } from '../../test/callActions';
+import {
+  getButton,
+  getHeading,
+  INCLUDE_HIDDEN,
+  queryButton,
+} from '../../test/screenQueries';
 import { UNKNOWN, WHITELISTED } from '../../test/people';
 import { actAndSettle, renderApp } from '../../test/renderApp';
 

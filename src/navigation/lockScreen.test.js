@@ -2,13 +2,15 @@ import { screen } from '@testing-library/react-native';
 import { choose, press, receiveCall } from '../../test/appActions';
 import {
   answerCallFrom,
-  getButton,
   getCallStates,
   getNumberField,
-  INCLUDE_HIDDEN,
   pressBack,
-  queryButton,
 } from '../../test/callActions';
+import {
+  getButton,
+  INCLUDE_HIDDEN,
+  queryButton,
+} from '../../test/screenQueries';
 import { UNKNOWN, WHITELISTED } from '../../test/people';
 import { actAndSettle, renderApp } from '../../test/renderApp';
 

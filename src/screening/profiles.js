@@ -17,7 +17,7 @@ export const PROFILES = {
   },
   meeting: {
     name: 'Meeting',
-    summary: 'Whitelisted and blacklisted callers can ring you.',
+    summary: 'Whitelisted and blacklisted callers ring.',
     allowedTags: ['whitelist', 'blacklist'],
     permitsBypass: true,
   },

@@ -20,11 +20,34 @@ const findInheritedTag = (orphanedEntries, numbers) => {
   return candidates.length > 0 ? selectEntry(candidates, null).tag : undefined;
 };
 
+const getDuplicateKey = (foldedName, normalized) =>
+  `${getMatchKey(normalized)} ${foldedName}`;
+
+const indexByNameAndNumber = (contactTags, contactsById) =>
+  new Map(
+    Object.entries(contactTags).flatMap(([id, { tag, numbers }]) =>
+      numbers.map(normalized => [
+        getDuplicateKey(contactsById.get(id)?.foldedName, normalized),
+        tag,
+      ]),
+    ),
+  );
+
+const findDuplicateTag = (duplicateTags, { foldedName, numbers }) =>
+  duplicateTags.size === 0
+    ? undefined
+    : numbers
+        .map(({ normalized }) =>
+          duplicateTags.get(getDuplicateKey(foldedName, normalized)),
+        )
+        .find(Boolean);
+
 /**
  * Carries tags over to the contacts of a sync. A tag stays with its contact id.
  * Android changes ids when it merges contacts or re-syncs an account, so an
  * untagged contact that gains a number inherits the tag of a removed contact
- * with that number, or else the number's own tag.
+ * with that number, or else the number's own tag. A contact also inherits from
+ * its removed duplicate: one with its name and one of its numbers.
  */
 export const mergeTags = ({
   previousContactsById,
@@ -33,9 +56,11 @@ export const mergeTags = ({
   numberTags,
 }) => {
   const currentIds = new Set(contacts.map(contact => contact.id));
-  const orphanedEntries = indexTags(
-    omitBy(contactTags, (_, contactId) => currentIds.has(contactId)),
-    numberTags,
+  const orphanedTags = omitBy(contactTags, (_, id) => currentIds.has(id));
+  const orphanedEntries = indexTags(orphanedTags, numberTags);
+  const duplicateTags = indexByNameAndNumber(
+    orphanedTags,
+    previousContactsById,
   );
   const mergedContactTags = {};
   const gainedKeys = new Set();
@@ -49,7 +74,8 @@ export const mergeTags = ({
     gainedNumbers.forEach(number => gainedKeys.add(getMatchKey(number)));
     const tag =
       contactTags[contact.id]?.tag ??
-      findInheritedTag(orphanedEntries, gainedNumbers);
+      findInheritedTag(orphanedEntries, gainedNumbers) ??
+      findDuplicateTag(duplicateTags, contact);
     if (tag) {
       const numbers = getNormalizedNumbers(contact);
       mergedContactTags[contact.id] = { tag, numbers };

@@ -100,3 +100,15 @@ test('a tag lists the distinct current numbers of its contact', () => {
   });
   expect(contactTags.Ada.numbers).toEqual([OTHER_NUMBER]);
 });
+
+test('a contact inherits the tag of its removed duplicate', () => {
+  const survivor = createContact('Ada', [NUMBER]);
+  const duplicate = { ...survivor, id: 'duplicate' };
+  const { contactTags } = mergeTags({
+    previousContactsById: indexContactsById([survivor, duplicate]),
+    contacts: [survivor],
+    contactTags: { duplicate: { tag: 'whitelist', numbers: [NUMBER] } },
+    numberTags: {},
+  });
+  expect(contactTags).toEqual({ Ada: { tag: 'whitelist', numbers: [NUMBER] } });
+});

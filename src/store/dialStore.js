@@ -1,4 +1,5 @@
 import { createStore } from 'zustand';
+import { toDialableNumber } from '../utils/dialableNumber';
 import { isServiceCode } from '../utils/phoneNumber';
 import { selectIsGranted } from './deviceStore';
 
@@ -35,6 +36,12 @@ export const createDialStore = (
     let lastRequest = null;
     let lastDialed = null;
     let resolveSimChoice = () => {};
+
+    dataStore.subscribe((state, previousState) => {
+      if (state.deletionCount !== previousState.deletionCount) {
+        lastDialed = null;
+      }
+    });
 
     // A failed check counts as an emergency, because `placeCall` checks again.
     const isEmergencyNumber = number =>
@@ -84,7 +91,7 @@ export const createDialStore = (
       try {
         await (request.isVoicemail
           ? telecom.callVoicemail(simSlot)
-          : telecom.placeCall(request.number, simSlot));
+          : telecom.placeCall(toDialableNumber(request.number), simSlot));
         return true;
       } catch (error) {
         showToast(FAILURE_MESSAGES[error.code] ?? FAILURE_MESSAGES.call_failed);

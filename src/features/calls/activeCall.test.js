@@ -8,12 +8,14 @@ import {
 } from '../../../test/appActions';
 import {
   answerCallFrom,
-  getButton,
   getCallStates,
-  getSwitch,
-  INCLUDE_HIDDEN,
   pressBack,
 } from '../../../test/callActions';
+import {
+  getButton,
+  getSwitch,
+  INCLUDE_HIDDEN,
+} from '../../../test/screenQueries';
 import { UNKNOWN, WHITELISTED } from '../../../test/people';
 import { actAndSettle, renderApp } from '../../../test/renderApp';
 

@@ -10,10 +10,9 @@ import {
   answerCallFrom,
   dialNumber,
   getCallStates,
-  getHeading,
-  INCLUDE_HIDDEN,
   renderKeypad,
 } from '../../../test/callActions';
+import { getHeading, INCLUDE_HIDDEN } from '../../../test/screenQueries';
 import { UNKNOWN, WHITELISTED } from '../../../test/people';
 import { actAndSettle, renderApp } from '../../../test/renderApp';
 

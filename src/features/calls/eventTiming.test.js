@@ -1,13 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { advanceClock, receiveCall, toggle } from '../../../test/appActions';
-import {
-  answerCallFrom,
-  getButton,
-  getSwitch,
-  hangUp,
-  queryButton,
-  renderWithBridge,
-} from '../../../test/callActions';
+import { answerCallFrom, hangUp } from '../../../test/callActions';
+import { renderWithBridge } from '../../../test/interceptBridge';
+import { getButton, getSwitch, queryButton } from '../../../test/screenQueries';
 import { UNKNOWN, WHITELISTED } from '../../../test/people';
 import { actAndSettle, renderApp } from '../../../test/renderApp';
 

@@ -8,11 +8,10 @@ import {
 import {
   answerCallFrom,
   dialNumber,
-  getButton,
   getCallStates,
-  getHeading,
   renderKeypad,
 } from '../../../test/callActions';
+import { getButton, getHeading } from '../../../test/screenQueries';
 import { actAndSettle, renderApp } from '../../../test/renderApp';
 
 const FIRST = { name: '(202) 555-0101', number: '+12025550101' };

@@ -1,4 +1,5 @@
 import { maxBy } from 'es-toolkit/array';
+import { toDialableNumber } from '../../utils/dialableNumber';
 import { toKeypadDigits } from '../../utils/keypadLetters';
 
 const DIAL_CHARACTER = /[\d+*#,;]/;
@@ -13,10 +14,6 @@ const ZERO_CODE_POINTS = [
 ];
 
 const PERCENT_ESCAPE = /%([23][\da-f])/gi;
-// "+44 (0)20…": the zero is dialed only without the country code.
-const OPTIONAL_TRUNK_PREFIX = /((?:\+|\b00)\s?\d{1,3}\)?[\s.-]*)\(0\)/;
-const EXTENSION_LABEL =
-  /(\d)[\s,;(-]*(?:extension|extn?|x)[\s.:=#]*(?=\d{1,7}(?![\s.-]?\d))/i;
 // "1-800-flowers" and "1 800 GOT JUNK", but not the label in "555-0800 WORK".
 const HYPHENATED_VANITY_NUMBER =
   /^(\D*(?:1[\s.-]?)?\(?0?\d{3}\)?-?)((?:\d{1,3}-?)?[a-z][a-z\d-]{2,})/i;
@@ -58,12 +55,11 @@ const findNumberAmongWords = text => {
 
 /** Extracts what can be dialed from typed or pasted `text`. */
 export const parseDialString = text => {
-  const plainText = [...text.normalize('NFKC')]
+  const decodedText = [...text.normalize('NFKC')]
     .map(toAsciiDigit)
     .join('')
-    .replace(PERCENT_ESCAPE, decodePercentEscape)
-    .replace(OPTIONAL_TRUNK_PREFIX, '$1')
-    .replace(EXTENSION_LABEL, '$1,')
+    .replace(PERCENT_ESCAPE, decodePercentEscape);
+  const plainText = toDialableNumber(decodedText)
     .replace(HYPHENATED_VANITY_NUMBER, spellVanityNumber)
     .replace(SPACED_VANITY_NUMBER, spellVanityNumber);
   const hasWords = plainText.replace(NUMBER_RUN, '') !== '';

@@ -9,15 +9,17 @@ import {
 import {
   dialNumber,
   doubleTap,
-  getButton,
-  getHeading,
   getNumberField,
   hangUp,
   longPress,
-  queryButton,
   renderKeypad,
-  renderWithBridge,
 } from '../../../test/callActions';
+import { renderWithBridge } from '../../../test/interceptBridge';
+import {
+  getButton,
+  getHeading,
+  queryButton,
+} from '../../../test/screenQueries';
 import { UNKNOWN, WHITELISTED } from '../../../test/people';
 import { actAndSettle } from '../../../test/renderApp';
 

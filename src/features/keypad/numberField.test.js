@@ -1,12 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { press, pressKeys, typeInto } from '../../../test/appActions';
 import {
-  getButton,
   getNumberField,
   longPress,
-  queryButton,
   renderKeypad,
 } from '../../../test/callActions';
+import { getButton, queryButton } from '../../../test/screenQueries';
 import { actAndSettle } from '../../../test/renderApp';
 
 const setText = text => typeInto('Phone number', text);

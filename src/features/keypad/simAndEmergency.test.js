@@ -11,15 +11,14 @@ import {
 import {
   dialNumber,
   doubleTap,
-  getButton,
   getNumberField,
   hangUp,
-  INCLUDE_HIDDEN,
   longPress,
   ONE_SIM,
   pressBack,
   renderKeypad,
 } from '../../../test/callActions';
+import { getButton, INCLUDE_HIDDEN } from '../../../test/screenQueries';
 import { UNKNOWN, WHITELISTED } from '../../../test/people';
 import { actAndSettle, renderApp } from '../../../test/renderApp';
 

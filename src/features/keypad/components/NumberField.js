@@ -1,18 +1,20 @@
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../../components/common/IconButton';
-import { SIZE } from '../../../constants/layout';
+import { COMPACT_WINDOW, SIZE } from '../../../constants/layout';
 import { useColors } from '../../../hooks/useColors';
 import { useCompactLayout } from '../../../hooks/useCompactLayout';
 
-const getFontSize = (textLength, isNarrow) => {
-  const fullSizeLength = isNarrow ? 10 : 14;
+// The field does not scale with the system's font size, so only the window limits it.
+const getFontSize = (textLength, windowWidth) => {
+  const fullSizeLength = windowWidth <= COMPACT_WINDOW.width ? 10 : 14;
   return Math.max(16, 32 * Math.min(1, fullSizeLength / textLength));
 };
 
 /** `field` is the result of `useDialField`. */
 export const NumberField = ({ field }) => {
   const colors = useColors();
-  const { isNarrow, isShort } = useCompactLayout();
+  const { isShort } = useCompactLayout();
+  const { width } = useWindowDimensions();
   const isEmpty = field.text === '';
 
   return (
@@ -35,7 +37,7 @@ export const NumberField = ({ field }) => {
           styles.input,
           {
             color: colors.text,
-            fontSize: getFontSize(field.text.length, isNarrow),
+            fontSize: getFontSize(field.text.length, width),
           },
         ]}
       />

@@ -15,6 +15,8 @@ const LAYERS = [
   'constants',
 ];
 
+const TOOLING_DIRECTORIES = ['dev', 'test'];
+
 const restrictImports = (files, directories) => ({
   files,
   excludedFiles: ['*.test.js'],
@@ -24,11 +26,7 @@ const restrictImports = (files, directories) => ({
       {
         patterns: [
           {
-            group: directories.flatMap(directory =>
-              ['./', '../', '../../', '../../../', '../../../../'].map(
-                prefix => `${prefix}${directory}/*`,
-              ),
-            ),
+            group: directories.map(directory => `**/${directory}`),
             message: 'See the import rules in docs/architecture.md.',
           },
         ],
@@ -40,7 +38,7 @@ const restrictImports = (files, directories) => ({
 const getForbiddenDirectories = layer => [
   ...LAYERS.slice(0, LAYERS.indexOf(layer)),
   'services',
-  'dev',
+  ...TOOLING_DIRECTORIES,
 ];
 
 module.exports = {
@@ -52,8 +50,12 @@ module.exports = {
     'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
   },
   overrides: [
-    restrictImports(['index.js', 'App.jsx'], ['dev']),
-    restrictImports(['src/services/**'], [...LAYERS.slice(0, 5), 'dev']),
+    restrictImports(['index.js'], TOOLING_DIRECTORIES),
+    restrictImports(['App.jsx'], ['services', ...TOOLING_DIRECTORIES]),
+    restrictImports(
+      ['src/services/**'],
+      [...LAYERS.slice(0, LAYERS.indexOf('screening')), ...TOOLING_DIRECTORIES],
+    ),
     ...LAYERS.map(layer =>
       restrictImports([`src/${layer}/**`], getForbiddenDirectories(layer)),
     ),

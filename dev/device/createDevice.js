@@ -1,12 +1,7 @@
 import mitt from 'mitt';
 import { createClock } from './createClock';
 
-export const PERMISSION_NAMES = [
-  'contacts',
-  'phone',
-  'callLog',
-  'notifications',
-];
+const PERMISSION_NAMES = ['contacts', 'phone', 'callLog', 'notifications'];
 
 export const TWO_SIMS = [
   { slot: 0, carrierName: 'Northwind' },

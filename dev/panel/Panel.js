@@ -55,7 +55,7 @@ export const Panel = ({ simulator }) => {
       </div>
       <div className="panel-cards">
         <PhoneCard simulator={simulator} />
-        <div className="card folded-list">
+        <div className="card collapsible-list">
           <PermissionsSection simulator={simulator} />
           <HardwareSection simulator={simulator} />
           <NetworkSection simulator={simulator} />

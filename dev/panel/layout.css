@@ -103,16 +103,16 @@
   font-size: 16px;
 }
 
-.card.folded-list {
+.card.collapsible-list {
   gap: 0;
   padding: 4px 16px;
 }
 
-.folded + .folded {
+.collapsible + .collapsible {
   border-top: 1px solid var(--inset);
 }
 
-.folded > summary {
+.collapsible > summary {
   display: flex;
   align-items: center;
   gap: 12px;
@@ -121,18 +121,18 @@
   cursor: pointer;
 }
 
-.folded[open] > summary > .icon {
+.collapsible[open] > summary > .icon {
   rotate: 180deg;
 }
 
-.folded-content {
+.collapsible-content {
   display: flex;
   flex-direction: column;
   gap: 8px;
   padding: 2px 0 16px;
 }
 
-.folded h3 {
+.collapsible h3 {
   margin-top: 6px;
   color: var(--secondary);
   font-size: 11px;

@@ -1,6 +1,6 @@
 import { resolveProfileInForce } from '../../src/screening/profileInForce';
-import { lookUpTag } from '../../src/screening/snapshot';
 import { normalizeNumber } from '../../src/utils/phoneNumber';
+import { lookUpTag } from '../telecom/FakeScreeningEngine';
 
 export const TAG_LABELS = {
   whitelist: 'Whitelisted',

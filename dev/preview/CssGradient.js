@@ -7,7 +7,7 @@ const BOTTOM_CENTER = { x: 0.5, y: 1 };
 const getAngleDegrees = (start, end) =>
   90 + (Math.atan2(end.y - start.y, end.x - start.x) * 180) / Math.PI;
 
-/** The browser's twin of react-native-linear-gradient. */
+/** The browser's counterpart of react-native-linear-gradient. */
 export const CssGradient = ({
   colors,
   start = TOP_CENTER,

@@ -27,7 +27,7 @@ export const createAppLauncher = (simulator, mountApp) => {
 
   const closeApp = () => {
     if (appState !== 'closed') {
-      // A killed process runs no cleanup, so the services die first.
+      // A killed process runs no cleanup, so the services disconnect first.
       simulator.disconnectApp();
       unmountApp();
       setAppState('closed');

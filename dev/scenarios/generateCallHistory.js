@@ -1,9 +1,9 @@
+import { MAX_SCREENING_EVENTS } from '../../src/constants/limits';
 import { PROFILES } from '../../src/screening/profiles';
 import { normalizeNumber } from '../../src/utils/phoneNumber';
 import { createRandom } from './random';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-const MAX_STORED_EVENTS = 5000;
 const UNKNOWN_AREA_CODES = ['332', '347', '628', '669', '737', '888'];
 const PAST_PROFILES = ['available', 'available', 'focus', 'focus', 'meeting'];
 
@@ -98,7 +98,7 @@ export const generateCallHistory = ({
     })),
     screeningEvents: calls
       .filter(({ event }) => event)
-      .slice(0, MAX_STORED_EVENTS)
+      .slice(0, MAX_SCREENING_EVENTS)
       .map(({ event }, index) => ({ id: `sample-${index}`, ...event })),
   };
 };

@@ -1,10 +1,8 @@
-import {
-  buildContactRecords,
-  getNormalizedNumbers,
-} from '../../src/screening/contactRecords';
+import { getNormalizedNumbers } from '../../src/screening/contactRecords';
 import { buildPolicy, buildTagTable } from '../../src/screening/snapshot';
 import { DEFAULT_DATA } from '../../src/store/persistence/collections';
 import { createCollectionStorage } from '../../src/store/persistence/collectionStorage';
+import { buildContactRecords } from './buildContactRecords';
 
 const buildSyncedCollections = (device, tagsByContactId) => {
   const { regionCode } = device.state;

@@ -2,10 +2,7 @@ import { mapValues } from 'es-toolkit/object';
 
 const SUBSCRIPTION_METHODS = ['addListener', 'addForegroundListener'];
 
-const neverSettle = () => new Promise(() => {});
-
-const copyArity = (wrapper, method) =>
-  Object.defineProperty(wrapper, 'length', { value: method.length });
+const createPendingPromise = () => new Promise(() => {});
 
 /**
  * Connects one launch of the app to the device's services. After `kill`, its
@@ -48,7 +45,7 @@ export const createAppProcess = ({ device, deviceServices, faults }) => {
       // The bridge is asynchronous: no event reaches the app during its own call.
       await Promise.resolve();
       if (!isAlive) {
-        return neverSettle();
+        return createPendingPromise();
       }
       try {
         faults.throwIfFailing(qualifiedName);
@@ -56,19 +53,16 @@ export const createAppProcess = ({ device, deviceServices, faults }) => {
       } finally {
         device.notifyChange();
         if (!isAlive) {
-          await neverSettle();
+          await createPendingPromise();
         }
       }
     };
 
   const wrapService = (service, serviceName) =>
     mapValues(service, (method, methodName) =>
-      copyArity(
-        SUBSCRIPTION_METHODS.includes(methodName)
-          ? wrapSubscription(method)
-          : wrapCall(method, `${serviceName}.${methodName}`),
-        method,
-      ),
+      SUBSCRIPTION_METHODS.includes(methodName)
+        ? wrapSubscription(method)
+        : wrapCall(method, `${serviceName}.${methodName}`),
     );
 
   return {

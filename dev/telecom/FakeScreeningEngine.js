@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { EMERGENCY_PERIOD_MS } from '../../src/constants/limits';
 import { resolveProfileInForce } from '../../src/screening/profileInForce';
-import { lookUpTag, SNAPSHOT_VERSION } from '../../src/screening/snapshot';
+import { SNAPSHOT_VERSION } from '../../src/screening/snapshot';
 import { getMatchKey, normalizeNumber } from '../../src/utils/phoneNumber';
 
 export const SAME_CALL_TOLERANCE_MS = 1000;
@@ -22,6 +22,9 @@ const parseSnapshotFile = (json, requiredFields) => {
   }
 };
 
+export const lookUpTag = ({ exact, suffix }, normalized) =>
+  exact[normalized] ?? suffix[getMatchKey(normalized)] ?? 'untagged';
+
 const getExemption = (isEmergencyNumber, profileSource) => {
   if (isEmergencyNumber) {
     return 'emergencyNumber';
@@ -35,7 +38,7 @@ const toResult = (event, isNewEvent) => ({
   isNewEvent,
 });
 
-/** The JavaScript twin of the Kotlin core. Times are epoch milliseconds. */
+/** The JavaScript counterpart of the Kotlin core. Times are epoch milliseconds. */
 export const createFakeScreeningEngine = () => {
   let policy = null;
   let tagTable = null;
@@ -53,7 +56,13 @@ export const createFakeScreeningEngine = () => {
     );
   };
 
-  const decide = ({ profile, callerTag, exemption, normalized, createdAt }) => {
+  const decideCall = ({
+    profile,
+    callerTag,
+    exemption,
+    normalized,
+    createdAt,
+  }) => {
     const { allowedTags, permitsBypass } = policy.profiles[profile];
     if (exemption || allowedTags.includes(callerTag)) {
       return 'allowed';
@@ -79,7 +88,7 @@ export const createFakeScreeningEngine = () => {
       receivedAt: new Date(createdAt).toISOString(),
       profile,
       callerTag,
-      decision: decide({
+      decision: decideCall({
         profile,
         callerTag,
         exemption,

@@ -1,7 +1,7 @@
 import { createNumberMatcher } from '../device/numberLookup';
 import { requirePermission } from '../device/serviceError';
 
-export const CALL_LOG_DELAY_MS = 500;
+const CALL_LOG_DELAY_MS = 500;
 
 const compareNewestFirst = (first, second) => {
   if (first.date === second.date) {

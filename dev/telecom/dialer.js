@@ -2,7 +2,7 @@ import { isServiceCode } from '../../src/utils/phoneNumber';
 import { createServiceError, requirePermission } from '../device/serviceError';
 import { isConnected } from './callMapper';
 
-export const REMOTE_ANSWER_DELAY_MS = 2000;
+const REMOTE_ANSWER_DELAY_MS = 2000;
 
 const VOICEMAIL_NUMBER = '+14155550100';
 const EMERGENCY_NUMBERS = ['112', '911'];
@@ -17,7 +17,6 @@ export const NO_SERVICE = {
   description: 'Mobile network not available.',
 };
 
-/** Outgoing calls. */
 export const createDialer = ({ device, calls, lifecycle, engine }) => {
   const isEmergencyNumber = number =>
     [

@@ -21,7 +21,7 @@ export const createRemoteControls = parts => {
     return call;
   };
 
-  const hangUp = call =>
+  const hangUpCall = call =>
     lifecycle.disconnectCall(
       call,
       call.state === 'ringing' ? 'missed' : 'remote',
@@ -31,10 +31,10 @@ export const createRemoteControls = parts => {
     receiveCall: createCallReceiver(parts),
     answerRemotely: id => lifecycle.connectCall(getDialingCall(id)),
     signalBusy: id => lifecycle.disconnectCall(getDialingCall(id), 'busy'),
-    hangUpRemotely: id => hangUp(getCall(id)),
+    hangUpRemotely: id => hangUpCall(getCall(id)),
     dropCall: id =>
       lifecycle.disconnectCall(getCall(id), 'error', 'Call dropped.'),
-    endAllCalls: () => calls.getTopLevelCalls().forEach(hangUp),
+    endAllCalls: () => calls.getTopLevelCalls().forEach(hangUpCall),
     failNextOutgoingCall: dialer.failNextCall,
     setAutoAnswer: isAutoAnswerEnabled =>
       device.update({ isAutoAnswerEnabled }),

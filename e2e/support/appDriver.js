@@ -13,7 +13,7 @@ const REQUIREMENT_NAMES = [
 ];
 const SWIPE_DISTANCE = 190;
 
-/** Operates the preview as its owner would, and the simulator as the world would. */
+/** Operates the preview by role and label, and calls `window.simulator`. */
 const createAppDriver = page => {
   const findByRole = (role, name) =>
     page.getByRole(role, { name, exact: true }).filter({ visible: true });

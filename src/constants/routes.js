@@ -7,7 +7,7 @@ export const ROUTES = {
   /** `{ contactId }`, or `{ number }` for any number, saved or not. */
   contactDetail: 'ContactDetail',
   settings: 'Settings',
-  /** `{ ruleId }` to edit a rule; `{ preset }` or nothing for a new one. */
+  /** `{ ruleId }` to edit a rule; `{ preset }` for a new one, where `preset` may be undefined. */
   scheduleRule: 'ScheduleRule',
   call: 'Call',
 };

@@ -1,9 +1,8 @@
 import { useMemo } from 'react';
 import { describeCaller } from '../screening/callerDescription';
 import { getCallerIndex, identifyCaller } from '../screening/callerIndex';
-import { useDataStore, useDeviceStore } from '../store/StoreProvider';
-
-export const useRegionCode = () => useDeviceStore(state => state.regionCode);
+import { useDataStore } from '../store/StoreProvider';
+import { useRegionCode } from './useRegionCode';
 
 /** Returns the result of `describeCaller`, and keeps it current. */
 export const useCaller = (number, fallbackName = null) => {

@@ -1,7 +1,6 @@
 import { selectHasDualSim } from '../store/deviceStore';
 import { useDeviceStore } from '../store/StoreProvider';
-
-export const formatSimName = simSlot => `SIM ${simSlot + 1}`;
+import { formatSimName } from '../utils/text';
 
 /** Returns "SIM 1" or "SIM 2"; null for an unknown slot or a phone with one SIM. */
 export const useSimLabel = simSlot =>

@@ -3,6 +3,7 @@ import { AppIcon } from '../components/common/AppIcon';
 import { AppText } from '../components/common/AppText';
 import { Touchable } from '../components/common/Touchable';
 import { CARD_SHADOW, RADIUS, SIZE, SPACE } from '../constants/layout';
+import { MAX_BADGE_COUNT } from '../constants/limits';
 import { TABS } from '../constants/routes';
 import { useColors } from '../hooks/useColors';
 import { useCompactLayout } from '../hooks/useCompactLayout';
@@ -23,8 +24,6 @@ const TAB_ICONS = {
     idle: 'calendar-clock-outline',
   },
 };
-
-const MAX_BADGE_COUNT = 99;
 
 const TabButton = ({ name, isSelected, badgeCount, onPress }) => {
   const colors = useColors();

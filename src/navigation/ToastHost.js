@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SIZE } from '../constants/layout';
 import { useDeviceStore, useToastStore } from '../store/StoreProvider';
 
-const MESSAGE_DURATION_MS = 4000;
-const ACTION_DURATION_MS = 8000;
+const PLAIN_TOAST_DURATION_MS = 4000;
+const ACTION_TOAST_DURATION_MS = 8000;
 
 /** `isAtTop` keeps the toast off the Call, Answer and End buttons. */
 export const ToastHost = ({ isAtTop }) => {
@@ -30,7 +30,9 @@ export const ToastHost = ({ isAtTop }) => {
       key={toast.id}
       visible
       action={toast.action}
-      duration={toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
+      duration={
+        toast.action ? ACTION_TOAST_DURATION_MS : PLAIN_TOAST_DURATION_MS
+      }
       onDismiss={dismissToast}
       wrapperStyle={isAtTop ? { top: insets.top } : { bottom: SIZE.tabBar }}
       style={styles.toast}

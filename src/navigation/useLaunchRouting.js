@@ -31,7 +31,7 @@ export const useLaunchRouting = (navigationRef, isReady) => {
     if (phase === 'loading' || isOverLockScreen) {
       return;
     }
-    // A number to dial may be an emergency number, so Onboarding gives way.
+    // A number to dial may be an emergency number, so the tabs replace Onboarding.
     openTabs();
     const tab =
       request.type === 'dial'

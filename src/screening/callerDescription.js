@@ -8,14 +8,14 @@ import {
  * Describes the owner of `number`, which may be raw or normalized. `name` is
  * null for an unsaved number; `title` is what a row or a screen shows first;
  * `avatar` holds the Avatar props.
- * @param {(normalized: string) => {contact: ContactRecord | null, label: string, tag: CallerTag}} identify
+ * @param {(normalized: string) => {contact: ContactRecord | null, label: string, tag: CallerTag}} findCaller
  */
 export const describeCaller = (
   { number, fallbackName, regionCode },
-  identify,
+  findCaller,
 ) => {
   const normalized = normalizeNumber(number, regionCode);
-  const { contact, label, tag } = identify(normalized);
+  const { contact, label, tag } = findCaller(normalized);
   const isWithheld = normalized === '' && !isServiceCode(number);
   const name = contact?.displayName || fallbackName || null;
   // A function, because a list row with a name never needs it.

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
+import { lookUpTag } from '../../dev/telecom/FakeScreeningEngine';
 import { createTagData } from '../../test/contactFactories';
 import { getCallerIndex, identifyCaller } from './callerIndex';
-import { buildTagTable, lookUpTag } from './snapshot';
+import { buildTagTable } from './snapshot';
 
 const CALLER = '+14155550132';
 const SAME_SUFFIX = '+12155550132';

@@ -53,11 +53,6 @@ export const sortContacts = contacts => {
   return lettered.sort(compareNames).concat(others.sort(compareNames));
 };
 
-export const buildContactRecords = (deviceContacts, regionCode) =>
-  sortContacts(
-    deviceContacts.map(contact => createContactRecord(contact, regionCode)),
-  );
-
 /** Returns the distinct normalized numbers that a call can match. */
 export const getNormalizedNumbers = contact =>
   [...new Set(contact.numbers.map(number => number.normalized))].filter(

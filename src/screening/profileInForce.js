@@ -1,4 +1,4 @@
-import { EMERGENCY_PERIOD_MS } from '../constants/limits';
+import { DAYS_PER_WEEK, EMERGENCY_PERIOD_MS } from '../constants/limits';
 import { getLiveChoices } from './profileChoices';
 import {
   findCurrentOccurrence,
@@ -15,8 +15,6 @@ import {
  * @property {number} since When the source began, in epoch milliseconds.
  * @property {number | null} endsAt When the source ends; null for 'manual'.
  */
-
-const DAYS_PER_WEEK = 7;
 
 // A clock that moved backwards leaves the call or the choice in the future. The
 // period must still apply then.

@@ -11,6 +11,9 @@ const NOON_MINUTE = 12 * 60;
 // A daylight-saving gap at midnight can move an overnight end two days past its start.
 const FIRST_DAY_OFFSET = -2;
 
+export const getEnabledRules = schedule =>
+  schedule.filter(rule => rule.isEnabled);
+
 export const isOvernight = rule => rule.endMinute < rule.startMinute;
 
 /** Returns the local time `minuteOfDay`, `dayOffset` days after the day of `now`. */

@@ -1,13 +1,11 @@
 import { mapValues, pick } from 'es-toolkit/object';
-import { getMatchKey, hasSuffix } from '../utils/phoneNumber';
+import { hasSuffix } from '../utils/phoneNumber';
 import { getCallerIndex, getEntries, selectEntry } from './callerIndex';
 import { PROFILES } from './profiles';
+import { getEnabledRules } from './ruleOccurrences';
 
 // docs/formats.md describes both snapshot files.
 export const SNAPSHOT_VERSION = 1;
-
-export const getEnabledRules = schedule =>
-  schedule.filter(rule => rule.isEnabled);
 
 export const buildPolicy = ({ profile, schedule, settings }, regionCode) => ({
   version: SNAPSHOT_VERSION,
@@ -50,6 +48,3 @@ export const buildTagTable = ({ addressBook, contactTags, numberTags }) => {
   });
   return { version: SNAPSHOT_VERSION, exact, suffix };
 };
-
-export const lookUpTag = ({ exact, suffix }, normalized) =>
-  exact[normalized] ?? suffix[getMatchKey(normalized)] ?? 'untagged';

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 
-/** Actions that hand over to the system or another app. */
+/** Actions that call a system feature or open another app. */
 export const createSystemStore = (
   { telecom, system },
   { toastStore, deviceStore, dataStore },

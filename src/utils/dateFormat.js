@@ -1,9 +1,9 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
+import { DAYS_PER_WEEK } from '../constants/limits';
 
 const RELATIVE_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
-const DAYS_PER_WEEK = 7;
 
 /** Returns "Today", "Yesterday", "Tomorrow", a weekday within a week, or a date. */
 export const formatDay = (time, now) => {
@@ -28,7 +28,7 @@ export const createTimeFormat = timePattern => {
       `${formatDay(time, now)}, ${formatTime(time)}`,
 
     /** For use inside a sentence: "9:18 AM" today, else "tomorrow, 9:18 AM". */
-    formatMoment: (time, now) => {
+    formatInlineTime: (time, now) => {
       const day = formatDay(time, now);
       if (day === 'Today') {
         return formatTime(time);

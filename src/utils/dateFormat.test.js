@@ -27,8 +27,8 @@ test.each([
   ['2027-01-14T09:18', 'tomorrow, 9:18 AM'],
   ['2027-01-15T21:18', 'Friday, 9:18 PM'],
 ])('inside a sentence, %s is %j', (localTime, expected) => {
-  const { formatMoment } = createTimeFormat('h:mm a');
-  expect(formatMoment(parseTime(localTime), NOW)).toBe(expected);
+  const { formatInlineTime } = createTimeFormat('h:mm a');
+  expect(formatInlineTime(parseTime(localTime), NOW)).toBe(expected);
 });
 
 test('formatDayAndTime names the day also when it is today', () => {

@@ -1,11 +1,11 @@
 import { memoize } from 'es-toolkit/function';
 import {
-  PhoneNumber,
   formatIncompletePhoneNumber,
   isSupportedCountry,
   parseDigits,
   parseIncompletePhoneNumber,
   parsePhoneNumberFromString,
+  PhoneNumber,
 } from 'libphonenumber-js';
 import memoizeOne from 'memoize-one';
 
@@ -16,6 +16,11 @@ const WITHHELD_MARKER = /^-[1-3]$/;
 const POST_DIAL_TAIL = /[,;].*/s;
 const EXTENSION_TAIL = /([^a-z])(?:extension|ext|x)[^a-z]*$/i;
 const SERVICE_CODE_CHARACTER = /[*#]/;
+
+/** Drops the tones that follow the first pause (`,`) or wait (`;`). */
+export const removePostDialTail = raw => raw.replace(POST_DIAL_TAIL, '');
+
+export const getPostDialTail = raw => raw.match(POST_DIAL_TAIL)?.[0] ?? '';
 
 export const getParserRegion = regionCode =>
   isSupportedCountry(regionCode ?? '') ? regionCode : undefined;
@@ -33,10 +38,7 @@ const hasPossibleLength = memoize(
 // Memoized because a row normalizes its number and then formats it.
 const parseNumber = memoizeOne((raw, regionCode) => {
   const digits = parseIncompletePhoneNumber(
-    raw
-      .replace(POST_DIAL_TAIL, '')
-      .replace(EXTENSION_TAIL, '$1')
-      .replace('＋', '+'),
+    removePostDialTail(raw).replace(EXTENSION_TAIL, '$1').replace('＋', '+'),
   );
   const parsed = parsePhoneNumberFromString(
     digits,
@@ -50,7 +52,7 @@ const parseNumber = memoizeOne((raw, regionCode) => {
 
 /**
  * Returns the E.164 form of `raw`, its digits if it is not a possible number in
- * `regionCode`, or '' if it is withheld. PhoneNumbers.kt is the Kotlin twin.
+ * `regionCode`, or '' if it is withheld. PhoneNumbers.kt is the Kotlin counterpart.
  */
 export const normalizeNumber = (raw, regionCode) => {
   if (!raw || WITHHELD_MARKER.test(raw)) {
@@ -71,7 +73,7 @@ export const isSameNumber = (first, second) =>
   first !== '' && getMatchKey(first) === getMatchKey(second);
 
 export const isServiceCode = raw =>
-  SERVICE_CODE_CHARACTER.test(raw.replace(POST_DIAL_TAIL, ''));
+  SERVICE_CODE_CHARACTER.test(removePostDialTail(raw));
 
 /** Formats `raw` for display: nationally within `regionCode`, else with its country code. */
 export const formatNumber = (raw, regionCode) => {
@@ -82,10 +84,10 @@ export const formatNumber = (raw, regionCode) => {
   if (!possibleNumber) {
     return raw;
   }
-  const [tail = ''] = raw.match(POST_DIAL_TAIL) ?? [];
   const isDomestic = possibleNumber.getPossibleCountries().includes(regionCode);
   return (
-    possibleNumber.format(isDomestic ? 'NATIONAL' : 'INTERNATIONAL') + tail
+    possibleNumber.format(isDomestic ? 'NATIONAL' : 'INTERNATIONAL') +
+    getPostDialTail(raw)
   );
 };
 

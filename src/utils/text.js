@@ -38,3 +38,5 @@ export const formatNumberLabel = label => upperFirst(label || 'Phone');
 
 export const formatCount = (count, noun) =>
   `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+
+export const formatSimName = simSlot => `SIM ${simSlot + 1}`;

@@ -41,6 +41,7 @@ export const rankMatches = (entries, startTerm, limit = Infinity) => {
   const matchesAtStart = createMatcher(startTerm);
   const startMatches = [];
   const otherMatches = [];
+  // `some` stops the scan once `limit` entries match `startTerm`.
   entries.some(entry => {
     (matchesAtStart(entry) ? startMatches : otherMatches).push(entry.item);
     return startMatches.length === limit;

@@ -1,4 +1,5 @@
 import { createRandom } from '../../dev/scenarios/random';
+import { HOUR_MS, MINUTE_MS } from '../../src/constants/limits';
 import { PROFILE_IDS, TAGS } from '../../src/screening/profiles';
 import { normalizeNumber } from '../../src/utils/phoneNumber';
 import { createNumberSource } from './randomNumbers';
@@ -13,8 +14,6 @@ import {
 const SEED = 20250113;
 const SCENARIO_COUNT = 200;
 const CALLS_PER_SCENARIO = 50;
-const MINUTE_MS = 60000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 // Each zone with an instant near which its scenarios run, mostly a change of
 // offset. They lie in the past, where the JDK's and Node's zone data agree.

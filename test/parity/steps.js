@@ -1,7 +1,5 @@
-import {
-  buildContactRecords,
-  getNormalizedNumbers,
-} from '../../src/screening/contactRecords';
+import { buildContactRecords } from '../../dev/scenarios/buildContactRecords';
+import { getNormalizedNumbers } from '../../src/screening/contactRecords';
 import { buildPolicy, buildTagTable } from '../../src/screening/snapshot';
 
 /**

@@ -1,6 +1,6 @@
 import { HOUR_MS } from '../../../src/constants/limits';
 import { resolveProfileInForce } from '../../../src/screening/profileInForce';
-import { getEnabledRules } from '../../../src/screening/snapshot';
+import { getEnabledRules } from '../../../src/screening/ruleOccurrences';
 import { flushPromises, launchStores } from '../../../test/launchStores';
 import { getTag, readValues } from './model';
 

@@ -10,8 +10,8 @@ export const Card = ({ title, aside, children }) => (
   </section>
 );
 
-export const FoldedSection = ({ icon, title, summary, children }) => (
-  <details className="folded">
+export const CollapsibleSection = ({ icon, title, summary, children }) => (
+  <details className="collapsible">
     <summary>
       <span className="disc">
         <Icon name={icon} />
@@ -22,6 +22,6 @@ export const FoldedSection = ({ icon, title, summary, children }) => (
       </span>
       <Icon name="chevron-down" size={20} />
     </summary>
-    <div className="folded-content">{children}</div>
+    <div className="collapsible-content">{children}</div>
   </details>
 );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { PORTRAITS } from '../../scenarios/portraits';
-import { FoldedSection } from '../components/containers';
+import { CollapsibleSection } from '../components/containers';
 import { Button, SwitchRow, TextInput } from '../components/controls';
 
 export const ContactsSection = ({ simulator }) => {
@@ -26,7 +26,7 @@ export const ContactsSection = ({ simulator }) => {
     );
 
   return (
-    <FoldedSection
+    <CollapsibleSection
       icon="contacts"
       title="Address book"
       summary={`Contacts on the phone: ${contacts.length.toLocaleString('en-US')}`}
@@ -59,6 +59,6 @@ export const ContactsSection = ({ simulator }) => {
           onPress={() => simulator.setDeviceContacts([])}
         />
       </div>
-    </FoldedSection>
+    </CollapsibleSection>
   );
 };

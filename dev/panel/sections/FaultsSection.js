@@ -1,7 +1,7 @@
 import { mapValues } from 'es-toolkit/object';
 import { useState } from 'react';
 import { COLLECTIONS } from '../../../src/store/persistence/collections';
-import { FoldedSection } from '../components/containers';
+import { CollapsibleSection } from '../components/containers';
 import { Button, Select, SwitchRow } from '../components/controls';
 
 const COMMON_FAULTS = {
@@ -28,7 +28,7 @@ export const FaultsSection = ({ simulator }) => {
   };
 
   return (
-    <FoldedSection
+    <CollapsibleSection
       icon="flash-alert"
       title="Faults"
       summary={
@@ -77,6 +77,6 @@ export const FaultsSection = ({ simulator }) => {
         />
         <Button label="Damage and restart" onPress={damageAndRestart} />
       </div>
-    </FoldedSection>
+    </CollapsibleSection>
   );
 };

@@ -1,5 +1,5 @@
 import { TWO_SIMS } from '../../device/createDevice';
-import { FoldedSection } from '../components/containers';
+import { CollapsibleSection } from '../components/containers';
 import { SelectRow, SwitchRow } from '../components/controls';
 
 const REGIONS = {
@@ -25,7 +25,7 @@ export const HardwareSection = ({ simulator }) => {
     );
 
   return (
-    <FoldedSection
+    <CollapsibleSection
       icon="sim"
       title="SIMs, audio and region"
       summary="Remove a SIM, plug in a headset"
@@ -59,6 +59,6 @@ export const HardwareSection = ({ simulator }) => {
         options={REGIONS}
         onChange={code => simulator.setRegion(code || null)}
       />
-    </FoldedSection>
+    </CollapsibleSection>
   );
 };

@@ -1,5 +1,5 @@
 import { NO_SERVICE } from '../../telecom/dialer';
-import { FoldedSection } from '../components/containers';
+import { CollapsibleSection } from '../components/containers';
 import { SelectRow, SwitchRow } from '../components/controls';
 
 const CAPABILITY_LABELS = {
@@ -26,7 +26,7 @@ export const NetworkSection = ({ simulator }) => {
     simulator.getDeviceState();
 
   return (
-    <FoldedSection
+    <CollapsibleSection
       icon="signal-cellular-3"
       title="Network"
       summary="What happens to outgoing calls"
@@ -51,6 +51,6 @@ export const NetworkSection = ({ simulator }) => {
           onChange={isOn => simulator.setCarrierCapabilities({ [name]: isOn })}
         />
       ))}
-    </FoldedSection>
+    </CollapsibleSection>
   );
 };

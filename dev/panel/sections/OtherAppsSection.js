@@ -1,12 +1,12 @@
 import { useState } from 'react';
-import { FoldedSection } from '../components/containers';
+import { CollapsibleSection } from '../components/containers';
 import { Button, TextInput } from '../components/controls';
 
 export const OtherAppsSection = ({ simulator }) => {
   const [number, setNumber] = useState('+12025550143');
 
   return (
-    <FoldedSection
+    <CollapsibleSection
       icon="apps"
       title="Other apps"
       summary="A tel: link, or a call from elsewhere"
@@ -30,6 +30,6 @@ export const OtherAppsSection = ({ simulator }) => {
           onPress={() => simulator.startCallFromOtherApp({ number })}
         />
       </div>
-    </FoldedSection>
+    </CollapsibleSection>
   );
 };

@@ -1,4 +1,4 @@
-import { FoldedSection } from '../components/containers';
+import { CollapsibleSection } from '../components/containers';
 import { SelectRow, SwitchRow } from '../components/controls';
 
 const PERMISSION_LABELS = {
@@ -23,7 +23,7 @@ export const PermissionsSection = ({ simulator }) => {
   const permissionEntries = Object.entries(PERMISSION_LABELS);
 
   return (
-    <FoldedSection
+    <CollapsibleSection
       icon="shield-key"
       title="Permissions"
       summary="Grant, revoke or refuse them"
@@ -69,6 +69,6 @@ export const PermissionsSection = ({ simulator }) => {
         options={{ unlock: 'Unlock', cancel: 'Cancel' }}
         onChange={answer => simulator.setUnlockAnswer(answer === 'unlock')}
       />
-    </FoldedSection>
+    </CollapsibleSection>
   );
 };

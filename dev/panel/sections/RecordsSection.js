@@ -1,4 +1,4 @@
-import { FoldedSection } from '../components/containers';
+import { CollapsibleSection } from '../components/containers';
 
 const MAX_LISTED_RECORDS = 5;
 const MAX_LISTED_TONES = 30;
@@ -18,20 +18,20 @@ const describePlacedCall = ({ number = 'Voicemail', simSlot }) =>
 const describeScreen = ({ name, number }) =>
   [SCREEN_LABELS[name], number].filter(Boolean).join(' for ');
 
-const listNewest = (records, describeRecord) =>
+const formatNewestRecords = (records, describeRecord) =>
   records.slice(-MAX_LISTED_RECORDS).reverse().map(describeRecord).join('\n');
 
 export const RecordsSection = ({ simulator }) => {
   const lastScreen = simulator.getOpenedScreens().at(-1);
   const valuesByLabel = {
-    Dialed: listNewest(simulator.getPlacedCalls(), describePlacedCall),
+    Dialed: formatNewestRecords(simulator.getPlacedCalls(), describePlacedCall),
     'Tones sent': simulator.getDtmfTones().slice(-MAX_LISTED_TONES).join(' '),
-    Opened: listNewest(simulator.getOpenedScreens(), describeScreen),
+    Opened: formatNewestRecords(simulator.getOpenedScreens(), describeScreen),
     Clipboard: simulator.getClipboard(),
   };
 
   return (
-    <FoldedSection
+    <CollapsibleSection
       icon="text-box-search"
       title="What the app asked of Android"
       summary={
@@ -48,6 +48,6 @@ export const RecordsSection = ({ simulator }) => {
           </div>
         ))}
       </dl>
-    </FoldedSection>
+    </CollapsibleSection>
   );
 };

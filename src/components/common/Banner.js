@@ -5,7 +5,7 @@ import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-/** A notice that leads to its remedy. `tone` is 'warning', 'primary' or 'whitelist'. */
+/** A notice that leads to its remedy. `tone` is 'warning' or 'whitelist'. */
 export const Banner = ({
   title,
   message,

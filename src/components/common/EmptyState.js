@@ -4,7 +4,7 @@ import { SPACE } from '../../constants/layout';
 import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
-import { Halo } from './Halo';
+import { ConcentricCircles } from './ConcentricCircles';
 import { PillButton } from './PillButton';
 
 /**
@@ -20,19 +20,19 @@ export const EmptyState = ({
   children,
 }) => {
   const { isShort } = useCompactLayout();
-  const haloSize = isShort ? 96 : 168;
+  const circleSize = isShort ? 96 : 168;
   return (
     <ScrollView
       contentContainerStyle={[styles.content, isShort && styles.shortContent]}
       keyboardShouldPersistTaps="handled"
     >
-      <Halo size={haloSize}>
+      <ConcentricCircles size={circleSize}>
         {isLoading ? (
-          <ActivityIndicator size={haloSize / 3} aria-label={title} />
+          <ActivityIndicator size={circleSize / 3} aria-label={title} />
         ) : (
-          <AppIcon name={icon} size={haloSize / 3} />
+          <AppIcon name={icon} size={circleSize / 3} />
         )}
-      </Halo>
+      </ConcentricCircles>
       <View style={styles.text}>
         <AppText role="heading" variant="heading" align="center">
           {title}

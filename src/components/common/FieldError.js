@@ -3,9 +3,9 @@ import { SPACE } from '../../constants/layout';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 
-export const FieldError = ({ message, style }) =>
+export const FieldError = ({ message }) =>
   message ? (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       <AppIcon name="alert-circle" size={16} />
       <AppText
         role="alert"

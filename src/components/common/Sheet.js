@@ -7,11 +7,11 @@ import { PillButton } from './PillButton';
 import { ScreenModal } from './ScreenModal';
 import { TileRow } from './TileRow';
 
-/** A bottom sheet with a title, `children` and a closing button. */
+/** A bottom sheet with a title, `children` and a Cancel button. */
 export const Sheet = ({
   title,
   subtitle,
-  closeLabel = 'Cancel',
+
   children,
   ...modalProps
 }) => {
@@ -44,7 +44,7 @@ export const Sheet = ({
         </ScrollView>
         <PillButton
           tone="text"
-          label={closeLabel}
+          label="Cancel"
           onPress={modalProps.onClose}
           style={styles.closeButton}
         />

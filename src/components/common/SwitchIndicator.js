@@ -6,14 +6,14 @@ import Animated, {
 import { RADIUS } from '../../constants/layout';
 import { useColors } from '../../hooks/useColors';
 
-const THUMB_TRAVEL = 20;
+const THUMB_OFFSET = 20;
 
 /** Draws a switch. The control around it has the role and handles the press. */
 export const SwitchIndicator = ({ isOn }) => {
   const colors = useColors();
   const thumbPosition = useAnimatedStyle(() => ({
     transform: [
-      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: 140 }) },
+      { translateX: withTiming(isOn ? THUMB_OFFSET : 0, { duration: 140 }) },
     ],
   }));
   return (

@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 /**
  * A row of a card or a sheet: an icon tile, two lines of text, then `children`.
  * With `onPress` the whole row is one control. `tile` holds other IconTile props.
- * With `hasWideControl` the tile gives its room to the text on a narrow screen.
+ * With `hasWideControl` a narrow screen omits the tile, to leave width for the text.
  */
 export const TileRow = ({
   icon,

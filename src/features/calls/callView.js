@@ -1,3 +1,5 @@
+import { removePostDialTail } from '../../utils/phoneNumber';
+
 const STATES_BY_PRIORITY = [
   'ringing',
   'selectingSim',
@@ -51,10 +53,10 @@ export const deriveCallView = calls => {
 };
 
 /** The tones after a pause can be a PIN, and a call shows over the lock screen. */
-export const getDisplayedNumber = call => call.number.split(/[,;]/)[0];
+export const getDisplayedNumber = call => removePostDialTail(call.number);
 
 /** Says what answering does to `otherCalls`, or returns null if nothing. */
-export const describeAnswering = otherCalls => {
+export const describeAnswerEffect = otherCalls => {
   const currentCall = otherCalls.find(({ state }) =>
     ['dialing', 'active'].includes(state),
   );

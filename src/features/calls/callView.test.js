@@ -1,6 +1,6 @@
 import {
   deriveCallView,
-  describeAnswering,
+  describeAnswerEffect,
   describeCallState,
 } from './callView';
 
@@ -76,5 +76,5 @@ test.each([
     'Answering ends one of your calls.',
   ],
 ])('answering beside %j is described as %j', (otherCalls, expected) => {
-  expect(describeAnswering(otherCalls)).toBe(expected);
+  expect(describeAnswerEffect(otherCalls)).toBe(expected);
 });

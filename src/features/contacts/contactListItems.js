@@ -9,6 +9,17 @@ import { searchContacts, searchNumbers } from './contactSearch';
 
 const createHeading = heading => ({ id: `heading-${heading}`, heading });
 
+const createNumberItems = numbers =>
+  numbers.length === 0
+    ? []
+    : [
+        createHeading('Numbers'),
+        ...numbers.map(normalized => ({
+          id: `number-${normalized}`,
+          normalized,
+        })),
+      ];
+
 const addLetterHeadings = contacts => {
   const items = [];
   let currentLetter = null;
@@ -47,17 +58,13 @@ export const buildListItems = (
     number =>
       numberTags[number].tag === filter || (filter === 'all' && isSearching),
   );
-  const numberItems = (
-    isSearching
-      ? searchNumbers(taggedNumbers, query, regionCode)
-      : taggedNumbers
-  ).map(normalized => ({ id: `number-${normalized}`, normalized }));
-
-  return (
-    isSearching ? listedContacts : addLetterHeadings(listedContacts)
-  ).concat(
-    numberItems.length > 0 ? [createHeading('Numbers'), ...numberItems] : [],
-  );
+  const listedNumbers = isSearching
+    ? searchNumbers(taggedNumbers, query, regionCode)
+    : taggedNumbers;
+  const contactItems = isSearching
+    ? listedContacts
+    : addLetterHeadings(listedContacts);
+  return contactItems.concat(createNumberItems(listedNumbers));
 };
 
 /** @returns {TagTarget} */

@@ -4,8 +4,8 @@ import {
   getNumberPatterns,
   getNumberSearchText,
 } from '../../utils/numberSearch';
-import { createSearch, rankMatches } from '../../utils/textSearch';
 import { foldText, WORD_SEPARATOR } from '../../utils/text';
+import { createSearch, rankMatches } from '../../utils/textSearch';
 
 const LETTER = /\p{L}/u;
 
@@ -16,7 +16,7 @@ const getSearchText = ({ foldedName, numbers }) =>
     .join(' ');
 
 /** Returns the same search until the contacts change. */
-export const indexForSearch = memoizeOne(contacts =>
+export const getContactSearch = memoizeOne(contacts =>
   createSearch(contacts, getSearchText),
 );
 
@@ -42,7 +42,7 @@ const findItems = (findMatches, query, regionCode) => {
  * number in any spelling. Matches at the start of a word or number come first.
  */
 export const searchContacts = (contacts, query, regionCode) =>
-  findItems(indexForSearch(contacts), query, regionCode);
+  findItems(getContactSearch(contacts), query, regionCode);
 
 export const searchNumbers = (normalizedNumbers, query, regionCode) =>
   findItems(

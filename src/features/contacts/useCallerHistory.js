@@ -1,7 +1,7 @@
 import { orderBy, uniqBy } from 'es-toolkit/array';
 import { useCallback, useMemo, useState } from 'react';
-import { useRegionCode } from '../../hooks/useCaller';
 import { useCallLogQuery } from '../../hooks/useCallLogQuery';
+import { useRegionCode } from '../../hooks/useRegionCode';
 import { buildCallHistory } from '../../screening/callHistory';
 import { useDataStore } from '../../store/StoreProvider';
 import { getMatchKey } from '../../utils/phoneNumber';

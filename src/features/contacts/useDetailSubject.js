@@ -1,17 +1,17 @@
 import { uniqBy } from 'es-toolkit/array';
 import { useMemo } from 'react';
-import { useCaller, useRegionCode } from '../../hooks/useCaller';
+import { useCaller } from '../../hooks/useCaller';
+import { useRegionCode } from '../../hooks/useRegionCode';
 import { indexContactsById } from '../../screening/callerIndex';
 import { useDataStore } from '../../store/StoreProvider';
+import { getPostDialTail } from '../../utils/phoneNumber';
 import { getContactTitle } from './contactTitle';
-
-const POST_DIAL_TAIL = /[,;].*|$/;
 
 // Spellings of one number are listed once; another extension is another number.
 const getDistinctNumbers = ({ numbers }) =>
   uniqBy(
     numbers.filter(({ raw }) => raw.trim() !== ''),
-    ({ raw, normalized }) => (normalized || raw) + raw.match(POST_DIAL_TAIL)[0],
+    ({ raw, normalized }) => (normalized || raw) + getPostDialTail(raw),
   );
 
 /**

@@ -1,25 +1,25 @@
 import { PROFILES } from '../../screening/profiles';
 
 /** Says why the profile is in force. `status` is the result of `useProfileInForce`. */
-export const describeSource = (status, formatMoment) => {
+export const describeSource = (status, formatInlineTime) => {
   const { source, since, hasRules, now } = status;
   if (source === 'emergency') {
-    return `Emergency call at ${formatMoment(since, now)}`;
+    return `Emergency call at ${formatInlineTime(since, now)}`;
   }
   if (source === 'schedule') {
-    return `Scheduled since ${formatMoment(since, now)}`;
+    return `Scheduled since ${formatInlineTime(since, now)}`;
   }
   // A rule may have interrupted the choice, so "Since" could be untrue.
   if (source === 'manual' && hasRules) {
     return since === 0
       ? 'Nothing is scheduled now'
-      : `Chosen ${formatMoment(since, now)}`;
+      : `Chosen ${formatInlineTime(since, now)}`;
   }
-  return since === 0 ? 'Since setup' : `Since ${formatMoment(since, now)}`;
+  return since === 0 ? 'Since setup' : `Since ${formatInlineTime(since, now)}`;
 };
 
 /** Says what comes next, or returns null if nothing will. */
-export const describeNextChange = (status, formatMoment) => {
+export const describeNextChange = (status, formatInlineTime) => {
   const { source, endsAt, nextChange, now } = status;
   if (nextChange === null) {
     return null;
@@ -27,5 +27,5 @@ export const describeNextChange = (status, formatMoment) => {
   const { name } = PROFILES[nextChange.profile];
   return source === 'timed' && nextChange.at === endsAt
     ? `Then ${name}`
-    : `Next: ${name} from ${formatMoment(nextChange.at, now)}`;
+    : `Next: ${name} from ${formatInlineTime(nextChange.at, now)}`;
 };

@@ -1,7 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
-
-const DAY_COUNT = 7;
+import { DAYS_PER_WEEK } from '../../constants/limits';
 
 /** Returns `{ day, count }` for today and the six local days before, oldest first. */
 export const countRejectionsByDay = (events, now) => {
@@ -10,8 +9,8 @@ export const countRejectionsByDay = (events, now) => {
     .filter(event => event.decision === 'rejected')
     .map(event => Date.parse(event.receivedAt));
 
-  return Array.from({ length: DAY_COUNT }, (_, index) => {
-    const day = addDays(today, index + 1 - DAY_COUNT);
+  return Array.from({ length: DAYS_PER_WEEK }, (_, index) => {
+    const day = addDays(today, index + 1 - DAYS_PER_WEEK);
     const start = day.getTime();
     const end = addDays(day, 1).getTime();
     const count = rejectionTimes.filter(

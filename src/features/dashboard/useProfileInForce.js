@@ -4,7 +4,7 @@ import {
   findNextChange,
   resolveProfileInForce,
 } from '../../screening/profileInForce';
-import { getEnabledRules } from '../../screening/snapshot';
+import { getEnabledRules } from '../../screening/ruleOccurrences';
 import { useDataStore, useDeviceStore } from '../../store/StoreProvider';
 
 /** Returns the `ProfileInForce` with what the profile card shows beside it, and keeps it current. */

@@ -5,8 +5,8 @@ import {
   getNumberSearchText,
   START_MARK,
 } from '../../utils/numberSearch';
-import { createSearch, rankMatches } from '../../utils/textSearch';
 import { WORD_SEPARATOR } from '../../utils/text';
+import { createSearch, rankMatches } from '../../utils/textSearch';
 
 export const MAX_SUGGESTIONS = 30;
 
@@ -26,8 +26,8 @@ const getSearchText = ({ foldedName, numbers }) =>
     .concat(numbers.map(getNumberSearchText))
     .join('');
 
-/** Returns a search of the contacts that can be called. */
-export const indexForKeypad = memoizeOne(contacts =>
+/** Searches the contacts that have a number. Memoized until `contacts` changes. */
+export const getKeypadSearch = memoizeOne(contacts =>
   createSearch(
     contacts.filter(contact => contact.numbers.length > 0),
     getSearchText,
@@ -58,7 +58,7 @@ export const findSuggestions = (contacts, dialString, regionCode) => {
     return [];
   }
   const { terms, startTerm } = getKeypadTerms(dialString, regionCode);
-  const matches = indexForKeypad(contacts)(terms);
+  const matches = getKeypadSearch(contacts)(terms);
   return rankMatches(matches, startTerm, MAX_SUGGESTIONS).map(contact => ({
     contact,
     number: selectNumber(contact, terms, startTerm),

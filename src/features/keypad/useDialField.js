@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 import { MAX_INPUT_LENGTH } from '../../constants/limits';
-import { useRegionCode } from '../../hooks/useCaller';
+import { useRegionCode } from '../../hooks/useRegionCode';
 import { useClock, useToastStore } from '../../store/StoreProvider';
 import { formatPartialNumber } from '../../utils/phoneNumber';
 import { parseDialString, toDialIndex, toTextIndex } from './dialString';
@@ -11,7 +11,7 @@ const TOO_LONG_MESSAGE = `That’s too long to dial. The limit is ${MAX_INPUT_LE
  * Android follows each text change with selection events, which arrive late and
  * index the text as it was before formatting. Those within this time are ignored.
  */
-const SELECTION_ECHO_MS = 300;
+const SELECTION_EVENT_DELAY_MS = 300;
 
 /** A pasted number of this length is inserted alone, without the words around it. */
 const WHOLE_NUMBER_LENGTH = 7;
@@ -98,7 +98,7 @@ export const useDialField = () => {
       dialString === field.dialString &&
       newText.length === text.length - 1;
     const tailLength = field.dialString.length - field.end;
-    // Formatting would restore a deleted separator, so the digit before it goes.
+    // Formatting would restore a deleted separator, so the digit before it is deleted.
     editField(
       isSeparatorDeleted
         ? deleteBackward
@@ -126,7 +126,7 @@ export const useDialField = () => {
   };
 
   const changeSelection = ({ start, end }) => {
-    if (Math.abs(clock.now() - editedAt.current) >= SELECTION_ECHO_MS) {
+    if (Math.abs(clock.now() - editedAt.current) >= SELECTION_EVENT_DELAY_MS) {
       setField(current => ({
         ...current,
         start: toDialIndex(text, start),
@@ -143,7 +143,7 @@ export const useDialField = () => {
     insertCharacter,
     changeText,
     changeSelection,
-    fillIfEmpty: number =>
+    setNumberIfEmpty: number =>
       editField(current =>
         current.dialString === ''
           ? createField(parseDialString(number))

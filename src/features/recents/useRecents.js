@@ -1,6 +1,6 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
-import { useRegionCode } from '../../hooks/useCaller';
 import { useCallLogQuery } from '../../hooks/useCallLogQuery';
+import { useRegionCode } from '../../hooks/useRegionCode';
 import { buildCallHistory } from '../../screening/callHistory';
 import { useCallLogStore, useDataStore } from '../../store/StoreProvider';
 import { buildRecentsItems, FILTERS, PAGE_SIZE } from './recentsItems';

@@ -1,12 +1,10 @@
 import { takeWhile } from 'es-toolkit/array';
+import { MAX_BADGE_COUNT } from '../../constants/limits';
 import { useCallLogQuery } from '../../hooks/useCallLogQuery';
 import { useDataStore } from '../../store/StoreProvider';
 
-// The tab's badge stops at 99.
-const MAX_MISSED_CALLS = 99;
-
 const readMissedCalls = async readCallLog => ({
-  entries: await readCallLog({ limit: MAX_MISSED_CALLS, type: 'missed' }),
+  entries: await readCallLog({ limit: MAX_BADGE_COUNT, type: 'missed' }),
 });
 
 /** Counts the missed and rejected calls since Recents was last seen. */

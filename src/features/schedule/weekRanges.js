@@ -1,4 +1,4 @@
-import { MINUTES_PER_DAY } from '../../constants/limits';
+import { DAYS_PER_WEEK, MINUTES_PER_DAY } from '../../constants/limits';
 import { isOvernight } from '../../screening/ruleOccurrences';
 
 /** Splits a rule into `{ day, startMinute, endMinute }` ranges that each lie within one day. */
@@ -8,7 +8,11 @@ export const getDayRanges = rule =>
       isOvernight(rule)
         ? [
             { day, startMinute: rule.startMinute, endMinute: MINUTES_PER_DAY },
-            { day: (day + 1) % 7, startMinute: 0, endMinute: rule.endMinute },
+            {
+              day: (day + 1) % DAYS_PER_WEEK,
+              startMinute: 0,
+              endMinute: rule.endMinute,
+            },
           ]
         : [{ day, startMinute: rule.startMinute, endMinute: rule.endMinute }],
     )

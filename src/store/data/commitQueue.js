@@ -1,18 +1,15 @@
 import { pick } from 'es-toolkit/object';
 import pLimit from 'p-limit';
-import { formatList } from '../../utils/text';
 import {
   COLLECTIONS,
   DEFAULT_DATA,
   FALLBACK_DATA,
+  formatCollectionLabels,
 } from '../persistence/collections';
 import { createCollectionStorage } from '../persistence/collectionStorage';
 import { createSnapshotFiles } from './snapshotFiles';
 
 const SAVE_FAILURE_MESSAGE = 'Couldn’t save that change. Try again.';
-
-const formatLabels = names =>
-  formatList(names.map(name => COLLECTIONS[name].label));
 
 /**
  * Keeps storage, the native snapshot and the store's state in agreement. Its
@@ -111,7 +108,7 @@ export const createCommitQueue = ({
     );
     if (protectedNames.length > 0) {
       showToast(
-        `Not saved: your ${formatLabels(protectedNames)} couldn’t be read. See the Dashboard.`,
+        `Not saved: your ${formatCollectionLabels(protectedNames)} couldn’t be read. See the Dashboard.`,
       );
       return false;
     }
@@ -122,7 +119,7 @@ export const createCommitQueue = ({
     }
     if (replacedNames.length > 0) {
       showToast(
-        `Replaced your ${formatLabels(replacedNames)}, which couldn’t be read.`,
+        `Replaced your ${formatCollectionLabels(replacedNames)}, which couldn’t be read.`,
       );
     }
     return true;
@@ -139,7 +136,7 @@ export const createCommitQueue = ({
     load: () =>
       enqueue(async () => {
         const { data, unreadableNames } = await collectionStorage.readAll();
-        set({ ...data, unreadableNames, isLoaded: true });
+        set({ ...data, unreadableNames });
       }),
 
     rewriteSnapshot: () => enqueue(rewriteSnapshot),

@@ -34,7 +34,6 @@ export const createDataStore = (services, { toastStore, deviceStore }) =>
 
     return {
       ...DEFAULT_DATA,
-      isLoaded: false,
       /** Collections that failed to load and hold their fallbacks. */
       unreadableNames: [],
       /** The snapshot could not be written, so it does not reflect this state. */
@@ -46,7 +45,7 @@ export const createDataStore = (services, { toastStore, deviceStore }) =>
       rewriteSnapshot: queue.rewriteSnapshot,
       deleteAllData: queue.deleteAll,
 
-      /** Then runs the import and the sync that the unreadable data held back. */
+      /** Stores the fallbacks, then runs the import and the sync that unreadable data blocked. */
       resetUnreadableData: async () => {
         const isReset = await queue.resetUnreadable();
         if (isReset) {

@@ -1,20 +1,21 @@
+import { orderBy } from 'es-toolkit/array';
 import { MAX_SCREENING_EVENTS } from '../../constants/limits';
 
 const IMPORT_FAILURE_MESSAGE = 'Couldn’t update your screened calls.';
-
-const compareNewestFirst = (first, second) =>
-  Number(first.receivedAt < second.receivedAt) -
-  Number(first.receivedAt > second.receivedAt);
 
 /** Returns the merged list, or null if `journalEvents` holds nothing new. */
 const mergeEvents = (storedEvents, journalEvents) => {
   const storedIds = new Set(storedEvents.map(event => event.id));
   const newEvents = journalEvents.filter(event => !storedIds.has(event.id));
-  return newEvents.length === 0
-    ? null
-    : [...newEvents.reverse(), ...storedEvents]
-        .sort(compareNewestFirst)
-        .slice(0, MAX_SCREENING_EVENTS);
+  if (newEvents.length === 0) {
+    return null;
+  }
+  // The journal is oldest first, and events with equal times keep this order.
+  const events = [...newEvents.reverse(), ...storedEvents];
+  return orderBy(events, ['receivedAt'], ['desc']).slice(
+    0,
+    MAX_SCREENING_EVENTS,
+  );
 };
 
 export const createEventActions = ({

@@ -1,6 +1,6 @@
 import { addChoice, setChoiceEnd } from '../../screening/profileChoices';
 import { resolveProfileInForce } from '../../screening/profileInForce';
-import { getEnabledRules } from '../../screening/snapshot';
+import { getEnabledRules } from '../../screening/ruleOccurrences';
 
 export const createProfileActions = ({
   services: { clock },

@@ -1,6 +1,6 @@
 import { buildPolicy, buildTagTable } from '../../screening/snapshot';
 
-export const TAG_COLLECTIONS = ['contactTags', 'numberTags'];
+const TAG_COLLECTIONS = ['contactTags', 'numberTags'];
 
 export const hasUnreadableTags = state =>
   TAG_COLLECTIONS.some(name => state.unreadableNames.includes(name));

@@ -1,6 +1,6 @@
 import { COLLECTIONS, FALLBACK_DATA } from './collections';
 
-export const STORAGE_VERSION = 1;
+const STORAGE_VERSION = 1;
 
 // In UTF-16 code units. One takes at most 3 bytes in UTF-8, so a shard stays
 // below the 2 MB that Android can read as one value.

@@ -3,6 +3,7 @@ import { isPlainObject } from 'es-toolkit/predicate';
 import { MINUTES_PER_DAY } from '../../constants/limits';
 import { INITIAL_CHOICE } from '../../screening/profileChoices';
 import { PROFILE_IDS, TAGS } from '../../screening/profiles';
+import { formatList } from '../../utils/text';
 
 // These checks run on every stored record at launch, so they are plain
 // predicates and not yup schemas, which are far slower.
@@ -130,8 +131,11 @@ export const DEFAULT_DATA = mapValues(
   collection => collection.defaultValue,
 );
 
-/** What stands in for an unreadable collection. Only Onboarding creates the settings, so it is over. */
+/** The values of unreadable collections. Stored settings imply that Onboarding has ended. */
 export const FALLBACK_DATA = {
   ...DEFAULT_DATA,
   settings: { ...DEFAULT_DATA.settings, onboardingDone: true },
 };
+
+export const formatCollectionLabels = names =>
+  formatList(names.map(name => COLLECTIONS[name].label));

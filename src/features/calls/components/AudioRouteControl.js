@@ -4,7 +4,7 @@ import { Sheet, SheetOption } from '../../../components/common/Sheet';
 import { useCallStore } from '../../../store/StoreProvider';
 import { CallControl } from './CallButtons';
 
-const ROUTES = {
+const AUDIO_ROUTE_APPEARANCE = {
   earpiece: { label: 'Phone', icon: 'phone-in-talk' },
   speaker: { label: 'Speaker', icon: 'volume-high' },
   headset: { label: 'Headset', icon: 'headphones' },
@@ -19,8 +19,8 @@ const AudioRouteChooser = ({ disabled }) => {
   return (
     <>
       <CallControl
-        {...ROUTES[route]}
-        aria-label={`Audio: ${ROUTES[route].label}`}
+        {...AUDIO_ROUTE_APPEARANCE[route]}
+        aria-label={`Audio: ${AUDIO_ROUTE_APPEARANCE[route].label}`}
         disabled={disabled}
         onPress={() => setSheetVisible(true)}
       />
@@ -35,8 +35,8 @@ const AudioRouteChooser = ({ disabled }) => {
             key={option}
             role="radio"
             aria-checked={option === route}
-            icon={ROUTES[option].icon}
-            title={ROUTES[option].label}
+            icon={AUDIO_ROUTE_APPEARANCE[option].icon}
+            title={AUDIO_ROUTE_APPEARANCE[option].label}
             onPress={() => {
               setSheetVisible(false);
               setAudioRoute(option);
@@ -62,7 +62,7 @@ export const AudioRouteControl = ({ disabled }) => {
     <AudioRouteChooser disabled={disabled} />
   ) : (
     <CallControl
-      {...ROUTES.speaker}
+      {...AUDIO_ROUTE_APPEARANCE.speaker}
       isOn={route === 'speaker'}
       disabled={disabled}
       onPress={() => setSpeakerEnabled(route !== 'speaker')}

@@ -1,8 +1,7 @@
 import { StyleSheet, Text } from 'react-native';
+import { SECOND_MS } from '../../../constants/limits';
 import { useNow } from '../../../hooks/useNow';
 import { formatElapsedTime } from '../../../utils/dateFormat';
-
-const SECOND_MS = 1000;
 
 /** Inline text that ticks by itself, so that the screen around it does not render again. */
 export const CallTimer = ({ startedAt }) => {

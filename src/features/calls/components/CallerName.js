@@ -3,7 +3,7 @@ import { AppText } from '../../../components/common/AppText';
 import { SPACE } from '../../../constants/layout';
 import { useCompactLayout } from '../../../hooks/useCompactLayout';
 
-const MAX_DISPLAY_LENGTH = 18;
+const MAX_LARGE_TITLE_LENGTH = 18;
 
 /** The caller's title, over a line of `details` from which empty values are dropped. */
 export const CallerName = ({ title, details }) => {
@@ -14,7 +14,9 @@ export const CallerName = ({ title, details }) => {
       <AppText
         role="heading"
         variant={
-          isShort || title.length > MAX_DISPLAY_LENGTH ? 'figure' : 'display'
+          isShort || title.length > MAX_LARGE_TITLE_LENGTH
+            ? 'figure'
+            : 'display'
         }
         color="onAccent"
         align="center"

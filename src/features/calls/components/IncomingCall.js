@@ -8,7 +8,7 @@ import { useCompactLayout } from '../../../hooks/useCompactLayout';
 import { useSimLabel } from '../../../hooks/useSimLabel';
 import { useCallStore } from '../../../store/StoreProvider';
 import { formatNumberLabel } from '../../../utils/text';
-import { describeAnswering } from '../callView';
+import { describeAnswerEffect } from '../callView';
 import { useCallParty } from '../useCallParty';
 import { CallAction } from './CallButtons';
 import { CallerName } from './CallerName';
@@ -55,23 +55,23 @@ export const IncomingCall = ({ call, otherCalls }) => {
   const declineCall = useCallStore(state => state.declineCall);
   const endCall = useCallStore(state => state.endCall);
   const activeCall = otherCalls.find(({ state }) => state === 'active');
-  const answeringEffect = describeAnswering(otherCalls);
+  const answerEffect = describeAnswerEffect(otherCalls);
 
-  const endAndAnswer = async () => {
+  const endCallAndAnswer = async () => {
     await endCall(activeCall.id);
     await answerCall(call.id);
   };
 
   const panel = (
     <>
-      {answeringEffect && (
+      {answerEffect && (
         <AppText
           variant="secondary"
           color="secondaryText"
           align="center"
           maxFontSizeMultiplier={1.3}
         >
-          {answeringEffect}
+          {answerEffect}
         </AppText>
       )}
       <View style={styles.actions}>
@@ -93,7 +93,7 @@ export const IncomingCall = ({ call, otherCalls }) => {
           isSmall
           tone="text"
           label="End current call and answer"
-          onPress={endAndAnswer}
+          onPress={endCallAndAnswer}
         />
       )}
     </>

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { Avatar } from '../../../components/common/Avatar';
 import { IconButton } from '../../../components/common/IconButton';
-import { useColors } from '../../../hooks/useColors';
 import { RADIUS, SPACE } from '../../../constants/layout';
+import { useColors } from '../../../hooks/useColors';
 import { useCallStore } from '../../../store/StoreProvider';
 import { useCallParty } from '../useCallParty';
 

@@ -1,7 +1,7 @@
 import { AppIcon } from '../../../components/common/AppIcon';
 import { Sheet, SheetOption } from '../../../components/common/Sheet';
-import { formatSimName } from '../../../hooks/useSimLabel';
 import { useDeviceStore } from '../../../store/StoreProvider';
+import { formatSimName } from '../../../utils/text';
 import { useCallParty } from '../useCallParty';
 
 /** `call` needs only `number` and `isVoicemail`. */

@@ -7,7 +7,9 @@ import { OngoingCall } from '../components/OngoingCall';
 
 export const CallScreen = ({ navigation }) => {
   const calls = useCallStore(state => state.calls);
-  const confirmVisible = useCallStore(state => state.confirmCallScreenVisible);
+  const confirmCallScreenVisible = useCallStore(
+    state => state.confirmCallScreenVisible,
+  );
   const isLocked = useDeviceStore(state => state.isLocked);
   const lockRevision = useDeviceStore(state => state.lockRevision);
   const requestUnlock = useDeviceStore(state => state.requestUnlock);
@@ -24,9 +26,9 @@ export const CallScreen = ({ navigation }) => {
 
   useEffect(() => {
     if (isLocked && primaryCallId) {
-      confirmVisible();
+      confirmCallScreenVisible();
     }
-  }, [isLocked, lockRevision, primaryCallId, confirmVisible]);
+  }, [isLocked, lockRevision, primaryCallId, confirmCallScreenVisible]);
 
   if (primaryCall === null) {
     return null;

@@ -15,7 +15,7 @@ import { useCallLogStore } from '../../../store/StoreProvider';
 import { formatDuration } from '../../../utils/dateFormat';
 import { useCallerHistory } from '../useCallerHistory';
 
-const HistoryRow = ({ row, now }) => {
+const CallHistoryRow = ({ row, now }) => {
   const simLabel = useSimLabel(row.simSlot);
   const time = useTimeFormat().formatDayAndTime(row.time, now);
   const lines = [
@@ -70,7 +70,7 @@ export const CallerHistory = ({ numbers }) => {
           />
         )}
         {rows.map(row => (
-          <HistoryRow key={row.key} row={row} now={now} />
+          <CallHistoryRow key={row.key} row={row} now={now} />
         ))}
         {hasMoreRows && (
           <PillButton

@@ -5,11 +5,11 @@ import { TabHeader } from '../../../components/common/Headers';
 import { IconButton } from '../../../components/common/IconButton';
 import { SyncProgress } from '../../../components/common/SyncProgress';
 import { SCREEN_MARGIN, SPACE } from '../../../constants/layout';
-import { useRegionCode } from '../../../hooks/useCaller';
 import { useFilterParam } from '../../../hooks/useFilterParam';
+import { useRegionCode } from '../../../hooks/useRegionCode';
 import { useDataStore } from '../../../store/StoreProvider';
 import { buildListItems } from '../contactListItems';
-import { indexForSearch } from '../contactSearch';
+import { getContactSearch } from '../contactSearch';
 import { useSelection } from '../useSelection';
 import { AddButton } from './AddButton';
 import { ContactList } from './ContactList';
@@ -32,7 +32,7 @@ const useListItems = (filter, query) => {
 
   // Builds the index after the first render, so that the first key does not wait for it.
   useEffect(() => {
-    indexForSearch(contacts);
+    getContactSearch(contacts);
   }, [contacts]);
 
   return useMemo(
@@ -97,7 +97,7 @@ export const ContactBrowser = () => {
           items={items}
           selection={selection}
           scrollKey={`${filter} ${query}`}
-          hasOffer={filter === 'all' && query === ''}
+          hasStarredOffer={filter === 'all' && query === ''}
         />
       )}
       {selectedItems && <SelectionBar selection={selection} items={items} />}

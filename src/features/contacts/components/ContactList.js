@@ -9,7 +9,12 @@ import { StarredOffer } from './StarredOffer';
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 /** `scrollKey` changes when the list should return to its top. */
-export const ContactList = ({ items, selection, scrollKey, hasOffer }) => {
+export const ContactList = ({
+  items,
+  selection,
+  scrollKey,
+  hasStarredOffer,
+}) => {
   const listRef = useRef(null);
   const syncContacts = useDataStore(state => state.syncContacts);
   const [isRefreshing, setRefreshing] = useState(false);
@@ -45,7 +50,7 @@ export const ContactList = ({ items, selection, scrollKey, hasOffer }) => {
           />
         )
       }
-      ListHeaderComponent={hasOffer ? StarredOffer : null}
+      ListHeaderComponent={hasStarredOffer ? StarredOffer : null}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

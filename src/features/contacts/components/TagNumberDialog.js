@@ -2,7 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { Controller, useForm } from 'react-hook-form';
 import { Dialog } from '../../../components/common/Dialog';
 import { TextField } from '../../../components/common/TextField';
-import { useRegionCode } from '../../../hooks/useCaller';
+import { useRegionCode } from '../../../hooks/useRegionCode';
 import { useTagWithUndo } from '../../../hooks/useTagWithUndo';
 import { getCallerIndex, identifyCaller } from '../../../screening/callerIndex';
 import { TAGS } from '../../../screening/profiles';

@@ -10,7 +10,7 @@ import { TileRow } from '../../../components/common/TileRow';
 import { SPACE } from '../../../constants/layout';
 import { useDataStore, useSystemStore } from '../../../store/StoreProvider';
 import { CallerHistory } from '../components/CallerHistory';
-import { ContactHero } from '../components/ContactHero';
+import { ContactHeader } from '../components/ContactHeader';
 import { NumberRow } from '../components/NumberRow';
 import { TagSelector } from '../components/TagSelector';
 import { useDetailSubject } from '../useDetailSubject';
@@ -72,7 +72,7 @@ export const ContactDetailScreen = ({ navigation, route }) => {
         {!subject.isWithheld && <EditorButton subject={subject} />}
       </StackHeader>
       <ScreenContent hasBottomInset>
-        <ContactHero title={subject.title} avatar={subject.avatar} />
+        <ContactHeader title={subject.title} avatar={subject.avatar} />
         {subject.tagTarget && (
           <Card style={styles.tagCard}>
             <TagSelector

@@ -20,7 +20,7 @@ const GROUPS = [
   { tag: 'untagged', label: 'Untagged', color: 'outline' },
 ];
 
-const ShareBar = ({ counts }) => {
+const ProportionBar = ({ counts }) => {
   const colors = useColors();
   const groups = GROUPS.filter(({ tag }) => counts[tag] > 0);
   return (
@@ -51,7 +51,7 @@ export const ContactsCard = () => {
         </AppText>
         <AppIcon name="chevron-right" color="secondaryText" />
       </Touchable>
-      <ShareBar counts={counts} />
+      <ProportionBar counts={counts} />
       <View style={styles.statistics}>
         {GROUPS.map(({ tag, label, color }) => (
           <Statistic

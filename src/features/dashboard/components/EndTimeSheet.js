@@ -20,12 +20,12 @@ const DURATIONS = [
 
 export const EndTimeSheet = ({ status, isVisible, onClose }) => {
   const clock = useClock();
-  const { formatMoment } = useTimeFormat();
+  const { formatInlineTime } = useTimeFormat();
   const setProfileEnd = useDataStore(state => state.setProfileEnd);
   const pickTime = useSystemStore(state => state.pickTime);
 
   const describeEnd = endsAt =>
-    `Until ${formatMoment(endsAt, status.now)}, then ${PROFILES[status.getProfileAfter(endsAt)].name}`;
+    `Until ${formatInlineTime(endsAt, status.now)}, then ${PROFILES[status.getProfileAfter(endsAt)].name}`;
 
   const saveEndTime = endsAt => {
     onClose();

@@ -1,9 +1,9 @@
+import { Banner } from '../../../components/common/Banner';
 import { TABS } from '../../../constants/routes';
 import { useOpenTab } from '../../../hooks/useOpenTab';
 import { hasNoAllowedCallers, PROFILES } from '../../../screening/profiles';
 import { getTagCounts } from '../../../screening/tagCounts';
 import { useDataStore } from '../../../store/StoreProvider';
-import { Banner } from '../../../components/common/Banner';
 
 /** Warns when nobody has a tag that `profile` lets ring. */
 export const NoCallersBanner = ({ profile }) => {

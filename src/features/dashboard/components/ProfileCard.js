@@ -31,10 +31,10 @@ const getCardText = (status, isScreeningActive) => {
 export const ProfileCard = ({ status, isScreeningActive }) => {
   const colors = useColors();
   const { isNarrow } = useCompactLayout();
-  const { formatMoment } = useTimeFormat();
+  const { formatInlineTime } = useTimeFormat();
   const [isSheetVisible, setSheetVisible] = useState(false);
   const { label, summary } = getCardText(status, isScreeningActive);
-  const nextChangeText = describeNextChange(status, formatMoment);
+  const nextChangeText = describeNextChange(status, formatInlineTime);
 
   return (
     <View style={styles.card}>
@@ -66,7 +66,7 @@ export const ProfileCard = ({ status, isScreeningActive }) => {
       <View style={styles.footer}>
         <View>
           <AppText variant="secondary" color="onAccent">
-            {describeSource(status, formatMoment)}
+            {describeSource(status, formatInlineTime)}
           </AppText>
           {nextChangeText && (
             <AppText variant="label" color="onAccent">
@@ -81,7 +81,7 @@ export const ProfileCard = ({ status, isScreeningActive }) => {
             icon="timer-outline"
             label={
               status.source === 'timed'
-                ? `Until ${formatMoment(status.endsAt, status.now)}`
+                ? `Until ${formatInlineTime(status.endsAt, status.now)}`
                 : 'Set end time'
             }
             onPress={() => setSheetVisible(true)}

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { Banner } from '../../../components/common/Banner';
 import { Dialog } from '../../../components/common/Dialog';
-import { COLLECTIONS } from '../../../store/persistence/collections';
+import { formatCollectionLabels } from '../../../store/persistence/collections';
 import { useDataStore } from '../../../store/StoreProvider';
-import { formatList } from '../../../utils/text';
 
 export const UnreadableDataBanner = () => {
   const unreadableNames = useDataStore(state => state.unreadableNames);
@@ -12,9 +11,7 @@ export const UnreadableDataBanner = () => {
   if (unreadableNames.length === 0) {
     return null;
   }
-  const labels = formatList(
-    unreadableNames.map(name => COLLECTIONS[name].label),
-  );
+  const labels = formatCollectionLabels(unreadableNames);
   const closeDialog = () => setDialogVisible(false);
 
   return (

@@ -6,11 +6,11 @@ import { AppText } from '../../../components/common/AppText';
 import { ListHeading } from '../../../components/common/SectionLabel';
 import { TileRow } from '../../../components/common/TileRow';
 import { SPACE } from '../../../constants/layout';
-import { useRegionCode } from '../../../hooks/useCaller';
 import { useCompactLayout } from '../../../hooks/useCompactLayout';
+import { useRegionCode } from '../../../hooks/useRegionCode';
 import { useDataStore, useSystemStore } from '../../../store/StoreProvider';
 import { isServiceCode } from '../../../utils/phoneNumber';
-import { findSuggestions, indexForKeypad } from '../suggestions';
+import { findSuggestions, getKeypadSearch } from '../suggestions';
 import { SuggestionRow } from './SuggestionRow';
 
 const listStarredContacts = contacts =>
@@ -70,7 +70,7 @@ export const SuggestionList = ({ dialString, onDial }) => {
 
   // Builds the index after the first render, so that the first key does not wait for it.
   useEffect(() => {
-    indexForKeypad(contacts);
+    getKeypadSearch(contacts);
   }, [contacts]);
 
   if (isEmpty && suggestions.length === 0) {

@@ -1,8 +1,8 @@
 import { StyleSheet, Text } from 'react-native';
 import { Avatar } from '../../../components/common/Avatar';
 import { PersonRow } from '../../../components/common/PersonRow';
-import { useRegionCode } from '../../../hooks/useCaller';
 import { useColors } from '../../../hooks/useColors';
+import { useRegionCode } from '../../../hooks/useRegionCode';
 import { useDataStore } from '../../../store/StoreProvider';
 import { formatNumber } from '../../../utils/phoneNumber';
 import { formatNumberLabel } from '../../../utils/text';

@@ -10,7 +10,7 @@ import { useDialField } from '../useDialField';
 
 export const KeypadScreen = ({ route: { params } }) => {
   const field = useDialField();
-  const { dialString, setNumber, fillIfEmpty, clearNumber } = field;
+  const { dialString, setNumber, setNumberIfEmpty, clearNumber } = field;
   const dialNumber = useDialStore(state => state.dialNumber);
   const readLastDialedNumber = useDialStore(
     state => state.readLastDialedNumber,
@@ -23,7 +23,7 @@ export const KeypadScreen = ({ route: { params } }) => {
     }
   }, [params, setNumber]);
 
-  const dialAndClear = async number => {
+  const dialAndClearNumber = async number => {
     if (await dialNumber(number)) {
       clearNumber();
     }
@@ -31,8 +31,8 @@ export const KeypadScreen = ({ route: { params } }) => {
 
   const pressCall = async () =>
     dialString === ''
-      ? fillIfEmpty(await readLastDialedNumber())
-      : dialAndClear(dialString);
+      ? setNumberIfEmpty(await readLastDialedNumber())
+      : dialAndClearNumber(dialString);
 
   return (
     <Screen>
@@ -43,7 +43,7 @@ export const KeypadScreen = ({ route: { params } }) => {
           message="Allow the Phone permission to place calls"
           style={styles.banner}
         />
-        <SuggestionList dialString={dialString} onDial={dialAndClear} />
+        <SuggestionList dialString={dialString} onDial={dialAndClearNumber} />
       </View>
       <KeypadPanel field={field} onCall={pressCall} />
     </Screen>

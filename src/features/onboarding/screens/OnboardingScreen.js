@@ -15,7 +15,7 @@ import {
 } from '../../../store/deviceStore';
 import { useDeviceStore, useLaunchStore } from '../../../store/StoreProvider';
 import { RequirementRow } from '../components/RequirementRow';
-import { Welcome } from '../components/Welcome';
+import { WelcomeHeader } from '../components/WelcomeHeader';
 
 export const OnboardingScreen = () => {
   const navigation = useNavigation();
@@ -40,7 +40,7 @@ export const OnboardingScreen = () => {
         style={styles.skipButton}
       />
       <ScreenContent>
-        <Welcome />
+        <WelcomeHeader />
         <RowGroup>
           {REQUIREMENTS.map(name => (
             <RequirementRow

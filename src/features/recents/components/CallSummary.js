@@ -18,7 +18,7 @@ const formatDetail = detail => ` · ${detail.replaceAll(' ', '\u00A0')}`;
 
 /**
  * The content of a Recents row, as one accessibility element. `actions` is a
- * list of `{ name, label, perform }`.
+ * list of `{ name, label, performAction }`.
  */
 export const CallSummary = ({ row, caller, actions }) => {
   const { isNarrow } = useCompactLayout();
@@ -40,7 +40,9 @@ export const CallSummary = ({ row, caller, actions }) => {
         .join(', ')}
       accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
       onAccessibilityAction={({ nativeEvent }) =>
-        actions.find(({ name }) => name === nativeEvent.actionName)?.perform()
+        actions
+          .find(({ name }) => name === nativeEvent.actionName)
+          ?.performAction()
       }
       style={styles.summary}
     >

@@ -22,15 +22,19 @@ export const RecentCallRow = memo(({ row }) => {
   const dialNumber = useDialStore(state => state.dialNumber);
   const tagWithUndo = useTagWithUndo();
 
-  const callBack = () => dialNumber(row.number);
+  const dialCaller = () => dialNumber(row.number);
   const tagCaller = tag =>
     tagWithUndo([{ normalized: caller.normalized }], tag, caller.title);
 
-  const callAction = { name: 'activate', label: 'Call', perform: callBack };
+  const callAction = {
+    name: 'activate',
+    label: 'Call',
+    performAction: dialCaller,
+  };
   const tagActions = TAGS.map(tag => ({
     name: tag,
     label: TAG_APPEARANCE[tag].label,
-    perform: () => tagCaller(tag),
+    performAction: () => tagCaller(tag),
   }));
 
   return (
@@ -40,7 +44,7 @@ export const RecentCallRow = memo(({ row }) => {
         <RectButton
           enabled={!caller.isWithheld}
           rippleColor={colors.ripple}
-          onPress={callBack}
+          onPress={dialCaller}
           style={styles.button}
         >
           <CallSummary

@@ -8,7 +8,7 @@ import { SectionLabel } from '../../../components/common/SectionLabel';
 import { SetupBanner } from '../../../components/common/SetupBanner';
 import { SCREEN_MARGIN, SPACE } from '../../../constants/layout';
 import { ROUTES } from '../../../constants/routes';
-import { getEnabledRules } from '../../../screening/snapshot';
+import { getEnabledRules } from '../../../screening/ruleOccurrences';
 import { useDataStore } from '../../../store/StoreProvider';
 import { EmptySchedule } from '../components/EmptySchedule';
 import { RuleRow } from '../components/RuleRow';

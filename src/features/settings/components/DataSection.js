@@ -10,7 +10,7 @@ import { DeleteDataDialog } from './DeleteDataDialog';
 
 const SyncRow = () => {
   const now = useNow();
-  const { formatMoment } = useTimeFormat();
+  const { formatInlineTime } = useTimeFormat();
   const syncedAt = useDataStore(state => state.contactsSyncedAt);
   const progress = useDataStore(state => state.syncProgress);
   const requestSync = useDataStore(state => state.requestSync);
@@ -18,7 +18,7 @@ const SyncRow = () => {
   const lastSync =
     syncedAt === null
       ? 'Not synced yet'
-      : `Last synced ${formatMoment(syncedAt, now)}`;
+      : `Last synced ${formatInlineTime(syncedAt, now)}`;
 
   return (
     <TileRow

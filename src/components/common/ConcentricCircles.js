@@ -3,7 +3,7 @@ import { RADIUS } from '../../constants/layout';
 import { useColors } from '../../hooks/useColors';
 
 /** Two concentric tinted circles behind an illustration. */
-export const Halo = ({ size, children }) => {
+export const ConcentricCircles = ({ size, children }) => {
   const colors = useColors();
   return (
     <View

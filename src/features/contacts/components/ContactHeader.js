@@ -8,8 +8,8 @@ import { useColors } from '../../../hooks/useColors';
 
 const MAX_LARGE_TITLE_LENGTH = 24;
 
-export const ContactHero = ({ title, avatar }) => (
-  <View style={styles.hero}>
+export const ContactHeader = ({ title, avatar }) => (
+  <View style={styles.header}>
     <View style={styles.ring}>
       <GradientFill colors={BRAND_GRADIENT} />
       <View
@@ -37,7 +37,7 @@ export const ContactHero = ({ title, avatar }) => (
 );
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', gap: SPACE.md, paddingBottom: SPACE.lg },
+  header: { alignItems: 'center', gap: SPACE.md, paddingBottom: SPACE.lg },
   ring: { padding: 3, borderRadius: RADIUS.pill, overflow: 'hidden' },
   title: { alignSelf: 'stretch' },
 });

@@ -1,23 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 import { AppIcon } from '../../../components/common/AppIcon';
 import { AppText } from '../../../components/common/AppText';
+import { ConcentricCircles } from '../../../components/common/ConcentricCircles';
 import { GradientFill } from '../../../components/common/GradientFill';
-import { Halo } from '../../../components/common/Halo';
 import { BRAND_GRADIENT } from '../../../constants/colors';
 import { SPACE } from '../../../constants/layout';
 import { useCompactLayout } from '../../../hooks/useCompactLayout';
 
-export const Welcome = () => {
+export const WelcomeHeader = () => {
   const { isShort } = useCompactLayout();
   return (
     <View style={[styles.welcome, isShort && styles.shortWelcome]}>
       {!isShort && (
-        <Halo size={168}>
+        <ConcentricCircles size={168}>
           <View style={styles.logo}>
             <GradientFill colors={BRAND_GRADIENT} />
             <AppIcon name="phone-lock" size={48} color="onAccent" />
           </View>
-        </Halo>
+        </ConcentricCircles>
       )}
       <View style={styles.text}>
         <AppText

@@ -1,0 +1,3 @@
+import { useDeviceStore } from '../store/StoreProvider';
+
+export const useRegionCode = () => useDeviceStore(state => state.regionCode);

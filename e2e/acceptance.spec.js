@@ -10,7 +10,7 @@ const openWithBypass = async (app, profileName) => {
   await app.press('Back');
 };
 
-const expectRings = async (app, caller) => {
+const expectRinging = async (app, caller) => {
   await app.receiveCall(caller.number);
   await expect(app.findByRole('heading', caller.name)).toBeVisible();
   await expect(app.findByRole('button', 'Answer')).toBeVisible();
@@ -41,7 +41,7 @@ test('1. Meeting rejects untagged callers', async ({ app }) => {
 test('2. Meeting allows blacklisted callers', async ({ app }) => {
   await app.open();
   await app.choose('Meeting');
-  await expectRings(app, BLACKLISTED);
+  await expectRinging(app, BLACKLISTED);
 });
 
 test('3. Focus rejects blacklisted callers', async ({ app }) => {
@@ -54,7 +54,7 @@ test('4. Blacklist Only', async ({ app }) => {
   await app.open();
   await app.choose('Blacklist Only');
   await expectRejected(app, WHITELISTED);
-  await expectRings(app, BLACKLISTED);
+  await expectRinging(app, BLACKLISTED);
 });
 
 test('5. Block All', async ({ app }) => {
@@ -69,7 +69,7 @@ test('6. Bypass within the window', async ({ app }) => {
   await expectRejected(app, UNKNOWN);
   await app.simulate('advanceClock', 120);
 
-  await expectRings(app, UNKNOWN);
+  await expectRinging(app, UNKNOWN);
 
   await app.press('Decline');
   await app.openTab('Recents');
@@ -112,7 +112,7 @@ test('9. Tagging from Recents', async ({ app }) => {
 
   await app.openTab('Dashboard');
   await expect(app.findByRole('button', 'Whitelisted: 6')).toBeVisible();
-  await expectRings(app, UNKNOWN);
+  await expectRinging(app, UNKNOWN);
 });
 
 test('10. Delete my data', async ({ app, page }) => {

@@ -2,7 +2,7 @@ const { test, expect } = require('./support/fixtures');
 
 const MAX_MOUNTED_ROWS = 60;
 
-const expectFewRows = async rows => {
+const expectBoundedRowCount = async rows => {
   await expect(rows.first()).toBeAttached();
   expect(await rows.count()).toBeLessThan(MAX_MOUNTED_ROWS);
 };
@@ -15,12 +15,12 @@ test('Contacts mounts few rows, also under Contact detail', async ({
 }) => {
   const rows = page.getByTestId('contact-list').locator('button');
   await app.openTab('Contacts');
-  await expectFewRows(rows);
+  await expectBoundedRowCount(rows);
 
   await rows.first().click();
 
   await expect(app.findByRole('radio', 'None')).toBeVisible();
-  await expectFewRows(rows);
+  await expectBoundedRowCount(rows);
 });
 
 test('Recents mounts few rows while it pages', async ({ app, page }) => {
@@ -41,12 +41,12 @@ test('Recents mounts few rows while it pages', async ({ app, page }) => {
     expect(offset).toBeGreaterThan(8000);
   }).toPass({ intervals: [200] });
 
-  await expectFewRows(list.getByLabel(/^Details of /));
+  await expectBoundedRowCount(list.getByLabel(/^Details of /));
 });
 
 test('the Keypad mounts few suggestions', async ({ app, page }) => {
   await app.openTab('Keypad');
-  await expectFewRows(page.getByLabel(/^Call .+/));
+  await expectBoundedRowCount(page.getByLabel(/^Call .+/));
   await app.typeOnKeypad('2');
-  await expectFewRows(page.getByLabel(/^Call .+/));
+  await expectBoundedRowCount(page.getByLabel(/^Call .+/));
 });

@@ -66,7 +66,7 @@ for (const [screenName, openScreen] of Object.entries(SCREENS)) {
   });
 }
 
-const ringAs = async (app, displayName, number) => {
+const receiveCallFromContact = async (app, displayName, number) => {
   await app.open('empty');
   await app.simulate('setDeviceContacts', [
     { id: '1', displayName, numbers: [number] },
@@ -80,7 +80,7 @@ const ringAs = async (app, displayName, number) => {
 test('a 60-character name leaves Answer and End on the screen', async ({
   app,
 }) => {
-  await ringAs(app, LONG_NAME, '+14155550171');
+  await receiveCallFromContact(app, LONG_NAME, '+14155550171');
   await expect(app.findByRole('button', 'Answer')).toBeInViewport({ ratio: 1 });
   await app.press('Answer');
   await app.press('Keypad');
@@ -92,7 +92,7 @@ test('a 60-character name leaves Answer and End on the screen', async ({
 test('a number keeps its plus first beside a right-to-left name', async ({
   app,
 }) => {
-  await ringAs(app, 'مريم الحسيني', '+971501234567');
+  await receiveCallFromContact(app, 'مريم الحسيني', '+971501234567');
   const number = app.findText('Mobile · +971 50 123 4567');
   await expect(number).toHaveCSS('direction', 'ltr');
 });

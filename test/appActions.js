@@ -4,28 +4,30 @@ import { actAndSettle } from './renderApp';
 const KEY_NAMES = { '*': 'Star', '#': 'Pound' };
 
 // The handler's promise is not returned: it can stay pending until a sheet closes.
-export const press = (name, role = 'button') =>
+const pressByRole = (role, name) =>
   actAndSettle(() => {
     fireEvent.press(screen.getByRole(role, { name }));
   });
 
-export const choose = name => press(name, 'radio');
+export const pressButton = name => pressByRole('button', name);
+export const pressCheckbox = name => pressByRole('checkbox', name);
+export const chooseOption = name => pressByRole('radio', name);
 
-export const toggle = name => press(name, 'switch');
+export const toggleSwitch = name => pressByRole('switch', name);
 
-export const openTab = name => press(new RegExp(`^${name}`), 'tab');
+export const openTab = name => pressByRole('tab', new RegExp(`^${name}`));
 
 export const openSettings = async () => {
-  await press('Menu');
-  await press('Settings');
+  await pressButton('Menu');
+  await pressButton('Settings');
 };
 
-export const typeInto = (label, text) =>
+export const enterText = (label, text) =>
   actAndSettle(() => fireEvent.changeText(screen.getByLabelText(label), text));
 
 export const pressKeys = async keys => {
   for (const key of keys) {
-    await press(KEY_NAMES[key] ?? key);
+    await pressButton(KEY_NAMES[key] ?? key);
   }
 };
 
@@ -39,3 +41,23 @@ export const receiveCall = async (simulator, number, options = {}) => {
 
 export const advanceClock = (simulator, seconds) =>
   actAndSettle(() => simulator.advanceClock(seconds));
+
+/** Performs the accessibility action `actionName` on `element`, as TalkBack would. */
+export const performAccessibilityAction = (element, actionName) =>
+  actAndSettle(() => {
+    fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
+  });
+
+/** Starts in Settings. */
+export const deleteMyData = async () => {
+  await pressButton(/^Delete my data/);
+  await enterText('Type DELETE to confirm', 'DELETE');
+  await pressButton('Delete');
+};
+
+export const completeOnboarding = async () => {
+  for (const name of ['Contacts', 'Phone', 'Call Log', 'Default phone app']) {
+    await pressButton(`Grant ${name}`);
+  }
+  await pressButton('Continue');
+};

@@ -1,18 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import {
   advanceClock,
+  enterText,
   openTab,
-  press,
+  pressButton,
   receiveCall,
-  typeInto,
 } from './appActions';
 import { actAndSettle, renderApp } from './renderApp';
 import { getButton } from './screenQueries';
 
 export const ONE_SIM = [{ slot: 0, carrierName: 'Northwind' }];
-
-export const getNumberField = () => screen.getByLabelText('Phone number');
 
 export const getCallStates = simulator =>
   simulator.getCalls().map(call => call.state);
@@ -20,7 +18,7 @@ export const getCallStates = simulator =>
 export const pressBack = () =>
   actAndSettle(() => DeviceEventEmitter.emit('hardwareBackPress'));
 
-export const longPress = name =>
+export const longPressButton = name =>
   actAndSettle(() => {
     fireEvent(getButton(name), 'longPress');
   });
@@ -39,23 +37,23 @@ export const renderKeypad = async ({ scenario = 'empty', prepare } = {}) => {
 };
 
 export const dialNumber = async number => {
-  await typeInto('Phone number', number);
-  await press('Call');
+  await enterText('Phone number', number);
+  await pressButton('Call');
 };
 
 export const answerCallFrom = async (simulator, number) => {
   await receiveCall(simulator, number);
-  await press('Answer');
+  await pressButton('Answer');
 };
 
-export const doubleTap = name =>
+export const doubleTapButton = name =>
   actAndSettle(() => {
     fireEvent.press(getButton(name));
     fireEvent.press(getButton(name));
   });
 
 /** Ends every call remotely, and waits until the call screen has closed. */
-export const hangUp = async simulator => {
+export const endCallsRemotely = async simulator => {
   await actAndSettle(simulator.endAllCalls);
   await advanceClock(simulator, 2);
 };

@@ -1,11 +1,9 @@
-import { createSimulator } from '../dev/createSimulator';
 import { createStores } from '../src/store/createStores';
 import { createCollectionStorage } from '../src/store/persistence/collectionStorage';
 import { startStores } from '../src/store/startStores';
+import { createPhone } from './createPhone';
 
 const { setImmediate: setRealImmediate } = jest.requireActual('node:timers');
-
-export const START_TIME = '2027-01-13T09:00:00-08:00';
 
 export const ANA = { id: 'ana', displayName: 'Ana', numbers: ['4155550101'] };
 export const BEN = { id: 'ben', displayName: 'Ben', numbers: ['4155550102'] };
@@ -18,7 +16,7 @@ export const flushPromises = () =>
   new Promise(resolve => setRealImmediate(resolve));
 
 // A sync yields with zero-delay timers, which Jest's fake timers would never fire.
-const withImmediateYields = clock => ({
+const createImmediateYieldClock = clock => ({
   now: clock.now,
   setTimer: (callback, delayMs) => {
     if (delayMs > 0) {
@@ -35,7 +33,7 @@ const withImmediateYields = clock => ({
  */
 export const launchStores = async (simulator, prepareServices) => {
   const services = simulator.createServices();
-  services.clock = withImmediateYields(services.clock);
+  services.clock = createImmediateYieldClock(services.clock);
   prepareServices?.(services);
   const stores = createStores(services);
   startStores(services, stores);
@@ -51,12 +49,6 @@ export const launchStores = async (simulator, prepareServices) => {
   };
 };
 
-/** Creates a simulated phone on Jest's fake timers. */
-export const createPhone = (scenario = 'empty') => {
-  jest.useFakeTimers();
-  return createSimulator({ scenario, startTime: START_TIME });
-};
-
 /** Launches the stores on an onboarded phone that has synced `contacts`. */
 export const launchWithContacts = async (contacts = [ANA, BEN]) => {
   const app = await launchStores(await createPhone());
@@ -66,8 +58,8 @@ export const launchWithContacts = async (contacts = [ANA, BEN]) => {
 };
 
 /** As `launchWithContacts`, with Ana whitelisted and Focus chosen. */
-export const launchInFocus = async contacts => {
-  const app = await launchWithContacts(contacts);
+export const launchInFocus = async () => {
+  const app = await launchWithContacts();
   await app.getData().setTag({ contactId: ANA.id }, 'whitelist');
   await app.getData().chooseProfile('focus');
   return app;

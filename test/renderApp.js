@@ -1,10 +1,7 @@
 import { act, render } from '@testing-library/react-native';
 import { View } from 'react-native';
 import App from '../App';
-import { createSimulator } from '../dev/createSimulator';
-
-/** A Wednesday, 9:00 AM in the tests' time zone. */
-export const START_TIME = '2027-01-13T09:00:00-08:00';
+import { createPhone } from './createPhone';
 
 // Longer than the animations and the call log's delay; shorter than an outgoing call takes to connect.
 const SETTLE_MS = 600;
@@ -33,8 +30,7 @@ export const launchApp = async simulator => {
  * the app. Resolves to the simulator.
  */
 export const renderApp = async ({ scenario = 'onboarded', prepare } = {}) => {
-  jest.useFakeTimers();
-  const simulator = await createSimulator({ scenario, startTime: START_TIME });
+  const simulator = await createPhone(scenario);
   await prepare?.(simulator);
   await launchApp(simulator);
   return simulator;

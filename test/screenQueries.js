@@ -1,12 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { escapeRegExp } from 'es-toolkit/string';
-import { actAndSettle } from './renderApp';
 
-const startingWith = text => new RegExp(`^${escapeRegExp(text)}`);
+const createPrefixPattern = text => new RegExp(`^${escapeRegExp(text)}`);
 
 export const getHeading = name => screen.getByRole('heading', { name });
 
-export const getChoice = name => screen.getByRole('radio', { name });
+export const getOption = name => screen.getByRole('radio', { name });
 
 /** Query options that also find what a screen covers: a modal shows above every screen. */
 export const INCLUDE_HIDDEN = { includeHiddenElements: true };
@@ -19,10 +18,6 @@ export const queryButton = name => screen.queryByRole('button', { name });
 
 /** The Recents rows whose label starts with `text`: the caller, then the outcome. */
 export const queryRecentsRows = text =>
-  screen.queryAllByLabelText(startingWith(text));
+  screen.queryAllByLabelText(createPrefixPattern(text));
 
-/** Performs the accessibility action `actionName` on `element`, as TalkBack would. */
-export const performAction = (element, actionName) =>
-  actAndSettle(() => {
-    fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } });
-  });
+export const getNumberField = () => screen.getByLabelText('Phone number');

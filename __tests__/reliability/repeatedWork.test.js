@@ -1,5 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
-import { createPhone, launchStores } from '../../test/launchStores';
+import { createPhone } from '../../test/createPhone';
+import { launchStores } from '../../test/launchStores';
 
 jest.mock('libphonenumber-js', () => {
   const library = jest.requireActual('libphonenumber-js');

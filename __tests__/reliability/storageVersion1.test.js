@@ -1,5 +1,6 @@
 import { mapValues } from 'es-toolkit/object';
-import { createPhone, launchStores, screenCall } from '../../test/launchStores';
+import { createPhone } from '../../test/createPhone';
+import { launchStores, screenCall } from '../../test/launchStores';
 // Phones hold data in this format. Never edit the fixture; add one per new version.
 import STORED_VALUES from './fixtures/storageVersion1.json';
 

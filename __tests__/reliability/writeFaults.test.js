@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { createPhone, flushPromises } from '../../test/launchStores';
+import { createPhone } from '../../test/createPhone';
+import { flushPromises } from '../../test/launchStores';
 import { APP_ACTIONS, DEVICE_ACTIONS } from './faultModel/actions';
 import { createFaultInjector } from './faultModel/faultInjector';
 import { createModel, NUMBERS } from './faultModel/model';

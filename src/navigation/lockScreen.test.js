@@ -1,18 +1,18 @@
 import { screen } from '@testing-library/react-native';
-import { choose, press, receiveCall } from '../../test/appActions';
+import { chooseOption, pressButton, receiveCall } from '../../test/appActions';
 import {
   answerCallFrom,
   getCallStates,
-  getNumberField,
   pressBack,
 } from '../../test/callActions';
+import { UNKNOWN, WHITELISTED } from '../../test/people';
+import { actAndSettle, renderApp } from '../../test/renderApp';
 import {
   getButton,
+  getNumberField,
   INCLUDE_HIDDEN,
   queryButton,
 } from '../../test/screenQueries';
-import { UNKNOWN, WHITELISTED } from '../../test/people';
-import { actAndSettle, renderApp } from '../../test/renderApp';
 
 const isCoverVisible = simulator => simulator.getDeviceState().isCoverVisible;
 
@@ -35,14 +35,14 @@ describe('locking the phone', () => {
   });
 
   test('closes an open menu', async () => {
-    await press('Menu');
+    await pressButton('Menu');
     await actAndSettle(simulator.lockPhone);
     expect(screen.queryByText('Re-sync contacts', INCLUDE_HIDDEN)).toBeNull();
   });
 
   test('closes a toast', async () => {
     simulator.failMethod('storage.setMany');
-    await choose('Focus');
+    await chooseOption('Focus');
     expect(screen.getByText(/^Couldn’t/)).toBeOnTheScreen();
 
     await actAndSettle(simulator.lockPhone);
@@ -78,7 +78,7 @@ describe('a call on a locked phone', () => {
   });
 
   test('uncovers a call that follows it within a second', async () => {
-    await press('End call');
+    await pressButton('End call');
     await receiveCall(simulator, WHITELISTED.number);
     expect(isCoverVisible(simulator)).toBe(false);
   });
@@ -98,8 +98,8 @@ describe('a call on a locked phone', () => {
 
   describe.each([
     ['Back', pressBack, 'Dashboard'],
-    ['Hide call screen', () => press('Hide call screen'), 'Dashboard'],
-    ['Add call', () => press('Add call'), 'Keypad'],
+    ['Hide call screen', () => pressButton('Hide call screen'), 'Dashboard'],
+    ['Add call', () => pressButton('Add call'), 'Keypad'],
   ])('%s', (_, leaveScreen, tabName) => {
     test(`asks for the unlock, then opens ${tabName}`, async () => {
       await leaveScreen();

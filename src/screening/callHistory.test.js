@@ -73,8 +73,11 @@ test.each([
     entries: [createEntry(30_000), createEntry(10_000)],
     events: [createEvent(40_000), createEvent(20_000), createEvent(0)],
     expected: [
-      ...['event-40000', 'entry-30000', 'event-20000'],
-      ...['entry-10000', 'event-0'],
+      'event-40000',
+      'entry-30000',
+      'event-20000',
+      'entry-10000',
+      'event-0',
     ],
   },
   {

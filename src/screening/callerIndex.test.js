@@ -100,8 +100,14 @@ test('the label is that of the number that called', () => {
 
 test('the tag table and the caller index agree on colliding numbers', () => {
   const numbers = [
-    ...[CALLER, SAME_SUFFIX, '+13155550132', '155550132', '55550132'],
-    ...['+12125550177', '+13125550177', '611'],
+    CALLER,
+    SAME_SUFFIX,
+    '+13155550132',
+    '155550132',
+    '55550132',
+    '+12125550177',
+    '+13125550177',
+    '611',
   ];
   const number = fc.constantFrom(...numbers);
   const tag = fc.constantFrom('whitelist', 'blacklist');

@@ -10,8 +10,14 @@ test('sorts without case or accents, with names that lack a leading letter last'
   const names = ['Zoe', '24h', 'Ирина', 'Émile', '', 'ada', 'Eva', '🍕'];
   const sorted = sortContacts(names.map(name => createContact(name)));
   expect(sorted.map(contact => contact.displayName)).toEqual([
-    ...['ada', 'Émile', 'Eva', 'Zoe', 'Ирина'],
-    ...['', '24h', '🍕'],
+    'ada',
+    'Émile',
+    'Eva',
+    'Zoe',
+    'Ирина',
+    '',
+    '24h',
+    '🍕',
   ]);
 });
 

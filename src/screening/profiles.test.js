@@ -1,6 +1,5 @@
-import { createSimulator } from '../../dev/createSimulator';
-import { createStores } from '../store/createStores';
-import { startStores } from '../store/startStores';
+import { createPhone } from '../../test/createPhone';
+import { launchStores } from '../../test/launchStores';
 import { describeDecision } from './decisionText';
 import {
   describeRingingProfiles,
@@ -13,19 +12,16 @@ const CALLER = '+16465550119';
 const CALLER_TAGS = ['whitelist', 'blacklist', 'untagged'];
 
 /** Resolves to the screening event of a call from a number with `tag`. */
-const screenCall = async (profileId, tag) => {
-  const simulator = await createSimulator({ scenario: 'empty' });
-  const services = simulator.createServices();
-  const stores = createStores(services);
-  await startStores(services, stores).launch;
-  await stores.dataStore.getState().chooseProfile(profileId);
-  await stores.dataStore.getState().setTag({ normalized: CALLER }, tag);
+const recordScreeningEvent = async (profileId, tag) => {
+  const { simulator, getData } = await launchStores(await createPhone());
+  await getData().chooseProfile(profileId);
+  await getData().setTag({ normalized: CALLER }, tag);
   simulator.disconnectApp();
   await simulator.receiveCall({ number: CALLER });
   return simulator.getJournal()[0];
 };
 
-const namesCaller = (text, tag) =>
+const mentionsTag = (text, tag) =>
   new RegExp(`everyone|${tag}`, 'i').test(text);
 
 describe.each(
@@ -35,11 +31,11 @@ describe.each(
   let event;
 
   beforeAll(async () => {
-    event = await screenCall(profileId, tag);
+    event = await recordScreeningEvent(profileId, tag);
   });
 
   test('agrees with the summary of the profile', () => {
-    expect(namesCaller(summary, tag)).toBe(event.decision === 'allowed');
+    expect(mentionsTag(summary, tag)).toBe(event.decision === 'allowed');
   });
 
   test('agrees with the "Rings in" text of the tag', () => {

@@ -1,5 +1,5 @@
+import { createPhone } from '../../test/createPhone';
 import {
-  createPhone,
   delayNextResult,
   flushPromises,
   launchStores,

@@ -1,8 +1,5 @@
-import {
-  createPhone,
-  flushPromises,
-  launchStores,
-} from '../../test/launchStores';
+import { createPhone } from '../../test/createPhone';
+import { flushPromises, launchStores } from '../../test/launchStores';
 
 test.each([
   ['first-launch', 'onboarding'],

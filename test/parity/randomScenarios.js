@@ -34,8 +34,18 @@ const ZONE_INSTANTS = [
 
 // Second deliveries, the limit of the bypass window, and a clock moved back.
 const CALL_INTERVALS_MS = [
-  ...[0, 50, 2000, 30000, 60000, 120000, 180000, 180001, -100000],
-  ...[15 * MINUTE_MS, 30 * MINUTE_MS, HOUR_MS],
+  0,
+  50,
+  2000,
+  30000,
+  60000,
+  120000,
+  180000,
+  180001,
+  -100000,
+  15 * MINUTE_MS,
+  30 * MINUTE_MS,
+  HOUR_MS,
 ];
 
 const createList = (length, createItem) =>
@@ -101,18 +111,20 @@ const pickSteps = random => {
     pickPolicyStep(random, numberSource, now),
     pickTagTableStep(random, numberSource),
   ];
-  const addStepSometimes = (probability, createStep) => {
+  const addStepWithProbability = (probability, createStep) => {
     if (random.nextBoolean(probability)) {
       steps.push(createStep());
     }
   };
 
   for (let index = 0; index < CALLS_PER_SCENARIO; index += 1) {
-    addStepSometimes(0.08, () => pickPolicyStep(random, numberSource, now));
-    addStepSometimes(0.04, () => pickTagTableStep(random, numberSource));
-    addStepSometimes(0.01, () => createEmergencyCallStep(now));
-    addStepSometimes(0.1, () => ({ type: 'restartProcess' }));
-    addStepSometimes(0.02, () =>
+    addStepWithProbability(0.08, () =>
+      pickPolicyStep(random, numberSource, now),
+    );
+    addStepWithProbability(0.04, () => pickTagTableStep(random, numberSource));
+    addStepWithProbability(0.01, () => createEmergencyCallStep(now));
+    addStepWithProbability(0.1, () => ({ type: 'restartProcess' }));
+    addStepWithProbability(0.02, () =>
       createTimeZoneStep(random.pickItem(ZONE_INSTANTS)[0]),
     );
     now += random.pickItem(CALL_INTERVALS_MS);

@@ -38,7 +38,7 @@ const syncContacts = ({ app }) => {
   app.getData().syncContacts();
 };
 
-const duringSync = action => (run, step) => {
+const wrapWithSync = action => (run, step) => {
   syncContacts(run);
   action(run, step);
 };
@@ -48,8 +48,8 @@ export const APP_ACTIONS = {
   setTag,
   deleteData,
   syncContacts,
-  setTagDuringSync: duringSync(setTag),
-  deleteDataDuringSync: duringSync(deleteData),
+  setTagDuringSync: wrapWithSync(setTag),
+  deleteDataDuringSync: wrapWithSync(deleteData),
 
   chooseProfile: ({ app, model }, { profile }) => {
     model.attemptValues({ profile });

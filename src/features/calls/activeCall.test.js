@@ -1,23 +1,23 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceClock,
-  choose,
-  press,
+  chooseOption,
+  pressButton,
   receiveCall,
-  toggle,
+  toggleSwitch,
 } from '../../../test/appActions';
 import {
   answerCallFrom,
   getCallStates,
   pressBack,
 } from '../../../test/callActions';
+import { UNKNOWN, WHITELISTED } from '../../../test/people';
+import { actAndSettle, renderApp } from '../../../test/renderApp';
 import {
   getButton,
   getSwitch,
   INCLUDE_HIDDEN,
 } from '../../../test/screenQueries';
-import { UNKNOWN, WHITELISTED } from '../../../test/people';
-import { actAndSettle, renderApp } from '../../../test/renderApp';
 
 let simulator;
 
@@ -50,15 +50,15 @@ describe('an active call', () => {
   });
 
   test('can be muted', async () => {
-    await toggle('Mute');
+    await toggleSwitch('Mute');
     expect(simulator.getAudioState().isMuted).toBe(true);
     expect(getSwitch('Mute')).toBeChecked();
   });
 
   test('can be held and resumed', async () => {
-    await toggle('Hold');
+    await toggleSwitch('Hold');
     expect(screen.getByText(/^On hold/)).toBeOnTheScreen();
-    await toggle('Resume');
+    await toggleSwitch('Resume');
     expect(getCallStates(simulator)).toEqual(['active']);
   });
 
@@ -83,14 +83,14 @@ describe('an active call', () => {
     'keeps its state and says so when %s fails',
     async (method, name, text) => {
       simulator.failMethod(`telecom.${method}`);
-      await toggle(name);
+      await toggleSwitch(name);
       expect(getSwitch(name)).not.toBeChecked();
       expect(screen.getByText(text)).toBeOnTheScreen();
     },
   );
 
   test('sends four quick keys as four tones, in order', async () => {
-    await press('Keypad');
+    await pressButton('Keypad');
     await actAndSettle(() =>
       ['1', '1', '2', 'Pound'].forEach(key => fireEvent.press(getButton(key))),
     );
@@ -98,25 +98,25 @@ describe('an active call', () => {
   });
 
   test('ends cleanly after its keypad is opened, closed and reopened', async () => {
-    await press('Keypad');
-    await press('Hide keypad');
-    await press('Keypad');
-    await press('End call');
+    await pressButton('Keypad');
+    await pressButton('Hide keypad');
+    await pressButton('Keypad');
+    await pressButton('End call');
 
     expect(screen.getByText('Call ended')).toBeOnTheScreen();
     expect(simulator.getNotifications()).toEqual([]);
   });
 
   test('closes only its keypad on Back', async () => {
-    await press('Keypad');
+    await pressButton('Keypad');
     await pressBack();
     expect(getSwitch('Mute')).toBeOnTheScreen();
   });
 
   test('switches between the speaker and the earpiece', async () => {
-    await toggle('Speaker');
+    await toggleSwitch('Speaker');
     expect(simulator.getAudioState().route).toBe('speaker');
-    await toggle('Speaker');
+    await toggleSwitch('Speaker');
     expect(simulator.getAudioState().route).toBe('earpiece');
   });
 
@@ -126,8 +126,8 @@ describe('an active call', () => {
     [{ hasHeadset: true, hasBluetooth: true }, 'Headset', 'headset'],
   ])('with %j can be routed to %s', async (devices, label, route) => {
     await connectAudioDevices(devices);
-    await press(/^Audio/);
-    await choose(new RegExp(label));
+    await pressButton(/^Audio/);
+    await chooseOption(new RegExp(label));
 
     expect(simulator.getAudioState().route).toBe(route);
     expect(getButton(`Audio: ${label}`)).toBeOnTheScreen();
@@ -135,7 +135,7 @@ describe('an active call', () => {
 
   test('does not reopen the audio sheet when Bluetooth reconnects', async () => {
     await connectAudioDevices({ hasBluetooth: true });
-    await press(/^Audio/);
+    await pressButton(/^Audio/);
     await connectAudioDevices({ hasBluetooth: false });
     await connectAudioDevices({ hasBluetooth: true });
     expect(screen.queryByRole('heading', { name: 'Audio' })).toBeNull();
@@ -143,7 +143,7 @@ describe('an active call', () => {
 
   test('closes the audio sheet for a waiting call', async () => {
     await connectAudioDevices({ hasBluetooth: true });
-    await press(/^Audio/);
+    await pressButton(/^Audio/);
     await receiveCall(simulator, WHITELISTED.number);
     expect(screen.queryByText('Audio', INCLUDE_HIDDEN)).toBeNull();
   });

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import {
-  choose,
+  chooseOption,
   openSettings,
-  press,
+  pressButton,
   receiveCall,
-  toggle,
+  toggleSwitch,
 } from '../../../test/appActions';
 import {
   answerCallFrom,
@@ -12,9 +12,9 @@ import {
   getCallStates,
   renderKeypad,
 } from '../../../test/callActions';
-import { getHeading, INCLUDE_HIDDEN } from '../../../test/screenQueries';
 import { UNKNOWN, WHITELISTED } from '../../../test/people';
 import { actAndSettle, renderApp } from '../../../test/renderApp';
+import { getHeading, INCLUDE_HIDDEN } from '../../../test/screenQueries';
 
 let simulator;
 
@@ -39,9 +39,9 @@ describe('an incoming call', () => {
 
   test('says when it rang through the bypass', async () => {
     simulator = await renderApp({ scenario: 'empty' });
-    await choose('Focus');
+    await chooseOption('Focus');
     await openSettings();
-    await toggle(/^Emergency bypass/);
+    await toggleSwitch(/^Emergency bypass/);
     await receiveCall(simulator, UNKNOWN.number);
     await receiveCall(simulator, UNKNOWN.number);
     expect(screen.getByText(/^Repeat call/)).toBeOnTheScreen();
@@ -50,7 +50,7 @@ describe('an incoming call', () => {
   test('ends with Decline', async () => {
     simulator = await renderApp({ scenario: 'empty' });
     await receiveCall(simulator, UNKNOWN.number);
-    await press('Decline');
+    await pressButton('Decline');
 
     expect(simulator.getCalls()).toEqual([]);
     expect(screen.getByText('Call ended · Declined')).toBeOnTheScreen();
@@ -62,7 +62,7 @@ describe('an incoming call', () => {
     await answerCallFrom(simulator, UNKNOWN.number);
     expect(screen.getByText(/Couldn’t answer the call/)).toBeOnTheScreen();
 
-    await press('Answer');
+    await pressButton('Answer');
     expect(getCallStates(simulator)).toEqual(['active']);
   });
 });
@@ -72,7 +72,7 @@ describe('an outgoing call', () => {
     simulator = await renderKeypad();
   });
 
-  const reachWait = async () => {
+  const dialUpToWaitPrompt = async () => {
     await dialNumber('+12025550143;12#');
     await actAndSettle(() => simulator.answerRemotely());
   };
@@ -89,17 +89,17 @@ describe('an outgoing call', () => {
   });
 
   test('sends the tones after a wait only on Send', async () => {
-    await reachWait();
+    await dialUpToWaitPrompt();
     expect(screen.getByText('12#')).toBeOnTheScreen();
     expect(simulator.getDtmfTones()).toEqual([]);
 
-    await press('Send');
+    await pressButton('Send');
     expect(simulator.getDtmfTones()).toEqual(['1', '2', '#']);
   });
 
   test('goes on without the tones on Cancel', async () => {
-    await reachWait();
-    await press('Cancel');
+    await dialUpToWaitPrompt();
+    await pressButton('Cancel');
 
     expect(simulator.getDtmfTones()).toEqual([]);
     expect(simulator.getCalls()).toMatchObject([
@@ -108,16 +108,16 @@ describe('an outgoing call', () => {
   });
 
   test('puts the wait prompt aside while another call rings', async () => {
-    await reachWait();
+    await dialUpToWaitPrompt();
     await receiveCall(simulator, WHITELISTED.number);
     expect(screen.queryByText('Send these tones?', INCLUDE_HIDDEN)).toBeNull();
 
-    await press('Decline');
+    await pressButton('Decline');
     expect(getHeading('Send these tones?')).toBeOnTheScreen();
   });
 
   test('hides its tones, which can be a PIN, on the lock screen', async () => {
-    await reachWait();
+    await dialUpToWaitPrompt();
     await actAndSettle(simulator.lockPhone);
 
     expect(getHeading('Send these tones?')).toBeOnTheScreen();

@@ -1,10 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { advanceClock, receiveCall, toggle } from '../../../test/appActions';
-import { answerCallFrom, hangUp } from '../../../test/callActions';
+import {
+  advanceClock,
+  receiveCall,
+  toggleSwitch,
+} from '../../../test/appActions';
+import { answerCallFrom, endCallsRemotely } from '../../../test/callActions';
 import { renderWithBridge } from '../../../test/interceptBridge';
-import { getButton, getSwitch, queryButton } from '../../../test/screenQueries';
 import { UNKNOWN, WHITELISTED } from '../../../test/people';
 import { actAndSettle, renderApp } from '../../../test/renderApp';
+import { getButton, getSwitch, queryButton } from '../../../test/screenQueries';
 
 let simulator;
 let bridge;
@@ -30,7 +34,7 @@ describe('during a call', () => {
   test('a slow read of the audio state does not undo Mute', async () => {
     const releaseAudio = bridge.delayResults('getAudioState');
     await actAndSettle(simulator.returnToForeground);
-    await toggle('Mute');
+    await toggleSwitch('Mute');
     await releaseAudio();
     expect(getSwitch('Mute')).toBeChecked();
   });
@@ -47,7 +51,7 @@ describe('during a call', () => {
   });
 
   test('a state change after the removal does not revive the call', async () => {
-    await hangUp(simulator);
+    await endCallsRemotely(simulator);
     await bridge.emit('callStateChanged', call);
     expect(queryButton('End call')).toBeNull();
   });
@@ -59,14 +63,14 @@ describe('during a call', () => {
 
   test('a call that ends while timers are paused is gone on resume', async () => {
     bridge.pauseTimers();
-    await hangUp(simulator);
+    await endCallsRemotely(simulator);
     await actAndSettle(simulator.returnToForeground);
     expect(queryButton('End call')).toBeNull();
   });
 
   test('the next call rings while timers are paused', async () => {
     bridge.pauseTimers();
-    await hangUp(simulator);
+    await endCallsRemotely(simulator);
     await receiveCall(simulator, WHITELISTED.number);
     expect(getButton('Answer')).toBeOnTheScreen();
   });

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import {
   advanceClock,
-  press,
+  pressButton,
   receiveCall,
-  toggle,
+  toggleSwitch,
 } from '../../../test/appActions';
 import {
   answerCallFrom,
@@ -11,8 +11,8 @@ import {
   getCallStates,
   renderKeypad,
 } from '../../../test/callActions';
-import { getButton, getHeading } from '../../../test/screenQueries';
 import { actAndSettle, renderApp } from '../../../test/renderApp';
+import { getButton, getHeading } from '../../../test/screenQueries';
 
 const FIRST = { name: '(202) 555-0101', number: '+12025550101' };
 const SECOND = { name: '(202) 555-0102', number: '+12025550102' };
@@ -31,7 +31,7 @@ test('declining a call that rings during dialing leaves the dialed call', async 
   expect(getHeading(SECOND.name)).toBeOnTheScreen();
   expect(getBanner(FIRST, 'Dialing')).toBeOnTheScreen();
 
-  await press('Decline');
+  await pressButton('Decline');
   expect(getHeading(FIRST.name)).toBeOnTheScreen();
   expect(getCallStates(simulator)).toEqual(['dialing']);
 });
@@ -42,41 +42,53 @@ describe('during a call', () => {
     await answerCallFrom(simulator, FIRST.number);
   });
 
+  const addAnsweredCall = async () => {
+    await pressButton('Add call');
+    await dialNumber(SECOND.number);
+    await actAndSettle(() => simulator.answerRemotely());
+  };
+
   test('answering a waiting call holds the first', async () => {
     await receiveCall(simulator, SECOND.number);
     expect(screen.getByText(/puts your current call on hold/)).toBeVisible();
 
-    await press('Answer');
+    await pressButton('Answer');
     expect(getHeading(SECOND.name)).toBeOnTheScreen();
     expect(getBanner(FIRST, 'On hold')).toBeOnTheScreen();
   });
 
   test('"End current call and answer" leaves only the new call', async () => {
     await receiveCall(simulator, SECOND.number);
-    await press('End current call and answer');
+    await pressButton('End current call and answer');
     expect(simulator.getCalls()).toMatchObject([
       { number: SECOND.number, state: 'active' },
     ]);
   });
 
   test('a waiting call reopens a hidden call screen', async () => {
-    await press('Hide call screen');
+    await pressButton('Hide call screen');
     await receiveCall(simulator, SECOND.number);
     expect(getButton('Answer')).toBeOnTheScreen();
   });
 
-  test('after adding a call, swapping twice and ending it, the first can be resumed', async () => {
-    await press('Add call');
-    await dialNumber(SECOND.number);
-    await actAndSettle(() => simulator.answerRemotely());
-    await press('Swap');
+  test('Swap returns from an added call to the first', async () => {
+    await addAnsweredCall();
+
+    await pressButton('Swap');
+
     expect(getHeading(FIRST.name)).toBeOnTheScreen();
-    await press('Swap');
-    await press('End call');
+  });
+
+  test('the first can be resumed after an added call is swapped twice and ended', async () => {
+    await addAnsweredCall();
+    await pressButton('Swap');
+    await pressButton('Swap');
+    await pressButton('End call');
     await advanceClock(simulator, 2);
     expect(getHeading(FIRST.name)).toBeOnTheScreen();
 
-    await toggle('Resume');
+    await toggleSwitch('Resume');
+
     expect(simulator.getCalls()).toMatchObject([
       { number: FIRST.number, state: 'active' },
     ]);
@@ -84,7 +96,7 @@ describe('during a call', () => {
 
   test('an added call that fails at once says why', async () => {
     simulator.failNextOutgoingCall();
-    await press('Add call');
+    await pressButton('Add call');
     await dialNumber(SECOND.number);
     expect(screen.getByText('Mobile network not available.')).toBeOnTheScreen();
   });
@@ -97,19 +109,25 @@ describe('with an active and a held call', () => {
     await answerCallFrom(simulator, SECOND.number);
   });
 
-  test('a third call is shown with both, and declining it leaves them', async () => {
+  test('a third call is shown with both', async () => {
     await receiveCall(simulator, THIRD.number);
+
     expect(getHeading(THIRD.name)).toBeOnTheScreen();
     expect(getBanner(SECOND, 'Active')).toBeOnTheScreen();
     expect(getBanner(FIRST, 'On hold')).toBeOnTheScreen();
+  });
 
-    await press('Decline');
+  test('declining a third call leaves both', async () => {
+    await receiveCall(simulator, THIRD.number);
+
+    await pressButton('Decline');
+
     expect(getCallStates(simulator)).toEqual(['holding', 'active']);
   });
 
   test('the call that ends last is the one shown as ended', async () => {
-    await press('End call');
-    await press('End call');
+    await pressButton('End call');
+    await pressButton('End call');
     expect(getHeading(FIRST.name)).toBeOnTheScreen();
   });
 
@@ -121,7 +139,7 @@ describe('with an active and a held call', () => {
   });
 
   describe('after Merge', () => {
-    beforeEach(() => press('Merge'));
+    beforeEach(() => pressButton('Merge'));
 
     test('the conference lists its participants', () => {
       expect(getHeading('Conference call')).toBeOnTheScreen();
@@ -130,19 +148,19 @@ describe('with an active and a held call', () => {
     });
 
     test('hanging up on one participant leaves a call with the other', async () => {
-      await press(`Hang up on ${SECOND.name}`);
+      await pressButton(`Hang up on ${SECOND.name}`);
       expect(getHeading(FIRST.name)).toBeOnTheScreen();
       expect(getCallStates(simulator)).toEqual(['active']);
     });
 
     test('talking privately with one participant holds the other', async () => {
-      await press(`Talk privately with ${FIRST.name}`);
+      await pressButton(`Talk privately with ${FIRST.name}`);
       expect(getHeading(FIRST.name)).toBeOnTheScreen();
       expect(getBanner(SECOND, 'On hold')).toBeOnTheScreen();
     });
 
     test('End call ends the whole conference', async () => {
-      await press('End call');
+      await pressButton('End call');
       expect(simulator.getCalls()).toEqual([]);
       expect(getHeading('Conference call')).toBeOnTheScreen();
     });

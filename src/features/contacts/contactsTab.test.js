@@ -1,18 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import {
-  choose,
+  chooseOption,
+  enterText,
   openTab,
-  press,
+  performAccessibilityAction,
+  pressButton,
+  pressCheckbox,
   receiveCall,
-  typeInto,
 } from '../../../test/appActions';
 import { BLACKLISTED, UNKNOWN, UNTAGGED } from '../../../test/people';
 import { actAndSettle, renderApp } from '../../../test/renderApp';
-import {
-  getHeading,
-  performAction,
-  queryButton,
-} from '../../../test/screenQueries';
+import { getHeading, queryButton } from '../../../test/screenQueries';
 
 const SEARCH_LABEL = 'Search name or number';
 
@@ -23,10 +21,10 @@ const renderContacts = async options => {
 };
 
 const tagTypedNumber = async number => {
-  await press('Add');
-  await press(/^Tag a number/);
-  await typeInto('Number to tag', number);
-  await press('Save');
+  await pressButton('Add');
+  await pressButton(/^Tag a number/);
+  await enterText('Number to tag', number);
+  await pressButton('Save');
 };
 
 const expectWhitelistCount = async count => {
@@ -40,21 +38,21 @@ describe('the list', () => {
     ['+1 629 255', /Daniel Reyes/],
   ])('the search "%s" finds %s', async (query, name) => {
     await renderContacts();
-    await typeInto(SEARCH_LABEL, query);
+    await enterText(SEARCH_LABEL, query);
     expect(queryButton(name)).toBeOnTheScreen();
     expect(queryButton(/Aisha Bello/)).toBeNull();
   });
 
   test('a search without matches offers the whole list', async () => {
     await renderContacts();
-    await typeInto(SEARCH_LABEL, 'zzz');
-    await press('Show all contacts');
+    await enterText(SEARCH_LABEL, 'zzz');
+    await pressButton('Show all contacts');
     expect(queryButton(/Aisha Bello/)).toBeOnTheScreen();
   });
 
   test('a filter lists only its tag', async () => {
     await renderContacts();
-    await choose('Blacklist');
+    await chooseOption('Blacklist');
     expect(queryButton(new RegExp(BLACKLISTED.name))).toBeOnTheScreen();
     expect(queryButton(/Aisha Bello/)).toBeNull();
   });
@@ -63,14 +61,14 @@ describe('the list', () => {
     const simulator = await renderContacts({ scenario: 'empty' });
     expect(getHeading('No contacts found. Sync now.')).toBeOnTheScreen();
     simulator.addDeviceContact({ displayName: 'Ada', numbers: ['4155550199'] });
-    await press('Sync now');
+    await pressButton('Sync now');
     expect(queryButton(/Ada/)).toBeOnTheScreen();
   });
 
   test('a contact made in the system’s editor appears on return', async () => {
     const simulator = await renderContacts({ scenario: 'empty' });
-    await press('Add');
-    await press(/^New contact/);
+    await pressButton('Add');
+    await pressButton(/^New contact/);
     await actAndSettle(() =>
       simulator.closeContactEditor({ displayName: 'Ada' }),
     );
@@ -80,10 +78,10 @@ describe('the list', () => {
 
 describe('bulk tagging', () => {
   const whitelistTwoContacts = async () => {
-    await performAction(queryButton(/Anders Kjær/), 'longpress');
-    await press(/Apex Insurance/, 'checkbox');
-    await press('Set tag');
-    await press(/^Whitelist/);
+    await performAccessibilityAction(queryButton(/Anders Kjær/), 'longpress');
+    await pressCheckbox(/Apex Insurance/);
+    await pressButton('Set tag');
+    await pressButton(/^Whitelist/);
   };
 
   test('tags every selected contact', async () => {
@@ -95,16 +93,16 @@ describe('bulk tagging', () => {
   test('Undo restores the earlier tag of each', async () => {
     await renderContacts();
     await whitelistTwoContacts();
-    await press('Undo');
+    await pressButton('Undo');
     await expectWhitelistCount(5);
     expect(queryButton('Blacklisted: 4')).toBeOnTheScreen();
   });
 
   test('Select all takes only the listed contacts', async () => {
     await renderContacts();
-    await choose('Blacklist');
-    await press('Select contacts');
-    await press('Select all');
+    await chooseOption('Blacklist');
+    await pressButton('Select contacts');
+    await pressButton('Select all');
     expect(getHeading('4 selected')).toBeOnTheScreen();
   });
 
@@ -117,13 +115,18 @@ describe('bulk tagging', () => {
 
   test('the starred contacts are whitelisted with one tap', async () => {
     await renderContacts({ scenario: 'limited' });
-    await press('Grant');
-    await press(/^Whitelist my starred contacts/);
+    await pressButton('Grant');
+    await pressButton(/^Whitelist my starred contacts/);
     await expectWhitelistCount(4);
   });
 
   test('the starred offer is absent once somebody is whitelisted', async () => {
-    await renderContacts();
+    await renderContacts({ scenario: 'limited' });
+    await pressButton('Grant');
+    expect(queryButton(/^Whitelist my starred contacts/)).toBeOnTheScreen();
+
+    await tagTypedNumber(UNKNOWN.number);
+
     expect(queryButton(/^Whitelist my starred contacts/)).toBeNull();
   });
 });
@@ -133,14 +136,14 @@ describe('tagging a typed number', () => {
     const simulator = await renderContacts({ scenario: 'empty' });
     await tagTypedNumber(' 646.555.0119 ');
     await openTab('Dashboard');
-    await choose('Focus');
+    await chooseOption('Focus');
     expect(await receiveCall(simulator, UNKNOWN.number)).toBe('allowed');
   });
 
   test('lists it under its filter', async () => {
     await renderContacts({ scenario: 'empty' });
     await tagTypedNumber(UNKNOWN.number);
-    await choose('Whitelist');
+    await chooseOption('Whitelist');
     expect(queryButton(UNKNOWN.name)).toBeOnTheScreen();
   });
 

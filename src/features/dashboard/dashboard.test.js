@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import {
   advanceClock,
-  choose,
-  press,
+  chooseOption,
+  pressButton,
   receiveCall,
 } from '../../../test/appActions';
 import { UNKNOWN } from '../../../test/people';
 import { actAndSettle, launchApp, renderApp } from '../../../test/renderApp';
 import {
-  getChoice,
   getHeading,
+  getOption,
   queryButton,
 } from '../../../test/screenQueries';
 
@@ -17,16 +17,16 @@ const HOUR_SECONDS = 3600;
 
 const renderEmptyApp = () => renderApp({ scenario: 'empty' });
 
-const chooseFor = async (profileName, duration) => {
-  await choose(profileName);
-  await press('Set end time');
-  await press(new RegExp(`^${duration}`));
+const chooseTimedProfile = async (profileName, duration) => {
+  await chooseOption(profileName);
+  await pressButton('Set end time');
+  await pressButton(new RegExp(`^${duration}`));
 };
 
 describe('the profile', () => {
   test('a chip shows its profile, rule and start on the card', async () => {
     await renderEmptyApp();
-    await choose('Focus');
+    await chooseOption('Focus');
     expect(getHeading('Focus')).toBeOnTheScreen();
     expect(
       screen.getByText('Only whitelisted callers can ring you.'),
@@ -36,7 +36,7 @@ describe('the profile', () => {
 
   test('times follow the 24-hour setting', async () => {
     const simulator = await renderEmptyApp();
-    await choose('Focus');
+    await chooseOption('Focus');
     await actAndSettle(() => simulator.set24HourFormat(true));
     expect(screen.getByText('Since 09:00')).toBeOnTheScreen();
   });
@@ -44,14 +44,14 @@ describe('the profile', () => {
   test('a failed switch says so and keeps the previous profile', async () => {
     const simulator = await renderEmptyApp();
     simulator.failMethod('storage.setMany');
-    await choose('Focus');
+    await chooseOption('Focus');
     expect(screen.getByText(/^Couldn’t switch the profile/)).toBeOnTheScreen();
-    expect(getChoice('Available')).toBeChecked();
+    expect(getOption('Available')).toBeChecked();
   });
 
   test('a profile that nobody can ring in has a warning', async () => {
     await renderEmptyApp();
-    await choose('Focus');
+    await chooseOption('Focus');
     expect(queryButton(/^Nobody can ring in Focus/)).toBeOnTheScreen();
   });
 });
@@ -59,7 +59,7 @@ describe('the profile', () => {
 describe('statistics', () => {
   test('a rejection while the app was closed is counted after launch', async () => {
     const simulator = await renderEmptyApp();
-    await choose('Focus');
+    await chooseOption('Focus');
     simulator.disconnectApp();
     await simulator.receiveCall({ number: UNKNOWN.number });
     await launchApp(simulator);
@@ -68,7 +68,7 @@ describe('statistics', () => {
 
   test('at midnight a rejection leaves today and stays in the week', async () => {
     const simulator = await renderEmptyApp();
-    await choose('Focus');
+    await chooseOption('Focus');
     await receiveCall(simulator, UNKNOWN.number);
     await advanceClock(simulator, 15 * HOUR_SECONDS);
     expect(queryButton('Rejected today: 0')).toBeOnTheScreen();
@@ -77,56 +77,56 @@ describe('statistics', () => {
 
   test('a count opens its list', async () => {
     await renderApp();
-    await press('Blacklisted: 4');
-    expect(getChoice('Blacklist')).toBeChecked();
+    await pressButton('Blacklisted: 4');
+    expect(getOption('Blacklist')).toBeChecked();
   });
 });
 
 describe('a timed profile', () => {
   test('the card shows the end time and what follows', async () => {
     await renderEmptyApp();
-    await choose('Meeting');
-    await chooseFor('Focus', '2 hours');
+    await chooseOption('Meeting');
+    await chooseTimedProfile('Focus', '2 hours');
     expect(queryButton('Until 11:00 AM')).toBeOnTheScreen();
     expect(screen.getByText('Then Meeting')).toBeOnTheScreen();
   });
 
   test('the earlier profile returns at the end time', async () => {
     const simulator = await renderEmptyApp();
-    await choose('Meeting');
-    await chooseFor('Focus', '30 minutes');
+    await chooseOption('Meeting');
+    await chooseTimedProfile('Focus', '30 minutes');
     await advanceClock(simulator, HOUR_SECONDS / 2);
-    expect(getChoice('Meeting')).toBeChecked();
+    expect(getOption('Meeting')).toBeChecked();
   });
 
   test('an interrupted timed profile returns with its own end time', async () => {
     const simulator = await renderEmptyApp();
-    await chooseFor('Focus', '2 hours');
-    await chooseFor('Block All', '30 minutes');
+    await chooseTimedProfile('Focus', '2 hours');
+    await chooseTimedProfile('Block All', '30 minutes');
     await advanceClock(simulator, HOUR_SECONDS);
-    expect(getChoice('Focus')).toBeChecked();
+    expect(getOption('Focus')).toBeChecked();
     expect(queryButton('Until 11:00 AM')).toBeOnTheScreen();
   });
 
   test('a chosen time that has passed today means tomorrow', async () => {
     const simulator = await renderEmptyApp();
     simulator.setNextTimePickerAnswer(7 * 60);
-    await chooseFor('Focus', 'Until a chosen time');
+    await chooseTimedProfile('Focus', 'Until a chosen time');
     expect(queryButton('Until tomorrow, 7:00 AM')).toBeOnTheScreen();
   });
 
   test('tapping its chip again keeps the end time', async () => {
     await renderEmptyApp();
-    await chooseFor('Focus', '1 hour');
-    await choose('Focus');
+    await chooseTimedProfile('Focus', '1 hour');
+    await chooseOption('Focus');
     expect(queryButton('Until 10:00 AM')).toBeOnTheScreen();
   });
 
   test('removing the end time keeps the profile', async () => {
     const simulator = await renderEmptyApp();
-    await chooseFor('Focus', '1 hour');
-    await press('Until 10:00 AM');
-    await press('No end time');
+    await chooseTimedProfile('Focus', '1 hour');
+    await pressButton('Until 10:00 AM');
+    await pressButton('No end time');
     await advanceClock(simulator, 2 * HOUR_SECONDS);
     expect(await receiveCall(simulator, UNKNOWN.number)).toBe('rejected');
   });

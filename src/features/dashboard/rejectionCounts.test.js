@@ -1,6 +1,6 @@
 import { countRejectionsByDay } from './rejectionCounts';
 
-const countAt = (now, receivedAt, decision = 'rejected') =>
+const countSingleEvent = (now, receivedAt, decision = 'rejected') =>
   countRejectionsByDay([{ receivedAt, decision }], Date.parse(now)).map(
     ({ count }) => count,
   );
@@ -29,15 +29,15 @@ test.each([
     [0, 0, 0, 0, 0, 0, 0],
   ],
 ])('%s', (_, receivedAt, expected) => {
-  expect(countAt(NOW, receivedAt)).toEqual(expected);
+  expect(countSingleEvent(NOW, receivedAt)).toEqual(expected);
 });
 
 test('a bypassed call is not counted', () => {
-  expect(countAt(NOW, NOW, 'bypassed')).toEqual([0, 0, 0, 0, 0, 0, 0]);
+  expect(countSingleEvent(NOW, NOW, 'bypassed')).toEqual([0, 0, 0, 0, 0, 0, 0]);
 });
 
 test('the last hour of a 25-hour day belongs to that day', () => {
   expect(
-    countAt('2027-11-08T09:00:00-08:00', '2027-11-07T23:30:00-08:00'),
+    countSingleEvent('2027-11-08T09:00:00-08:00', '2027-11-07T23:30:00-08:00'),
   ).toEqual([0, 0, 0, 0, 0, 1, 0]);
 });

@@ -1,14 +1,19 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { press, pressKeys, typeInto } from '../../../test/appActions';
 import {
-  getNumberField,
-  longPress,
-  renderKeypad,
-} from '../../../test/callActions';
-import { getButton, queryButton } from '../../../test/screenQueries';
+  enterText,
+  performAccessibilityAction,
+  pressButton,
+  pressKeys,
+} from '../../../test/appActions';
+import { longPressButton, renderKeypad } from '../../../test/callActions';
 import { actAndSettle } from '../../../test/renderApp';
+import {
+  getButton,
+  getNumberField,
+  queryButton,
+} from '../../../test/screenQueries';
 
-const setText = text => typeInto('Phone number', text);
+const setText = text => enterText('Phone number', text);
 
 const emitSelection = (start, end = start) =>
   fireEvent(getNumberField(), 'selectionChange', {
@@ -18,16 +23,12 @@ const emitSelection = (start, end = start) =>
 const selectText = (start, end) =>
   actAndSettle(() => emitSelection(start, end));
 
-const runAccessibilityAction = (name, label) => {
+const performLabeledAction = (name, label) => {
   const button = getButton(name);
   const action = button.props.accessibilityActions.find(
     candidate => candidate.label === label,
   );
-  return actAndSettle(() =>
-    fireEvent(button, 'accessibilityAction', {
-      nativeEvent: { actionName: action.name },
-    }),
-  );
+  return performAccessibilityAction(button, action.name);
 };
 
 let simulator;
@@ -67,18 +68,18 @@ describe.each([
   beforeEach(() => setText('55'));
 
   test(`gives "${expected}" on a long press`, async () => {
-    await longPress(name);
+    await longPressButton(name);
     expect(getNumberField()).toHaveDisplayValue(expected);
   });
 
   test(`has the accessibility action "${label}"`, async () => {
-    await runAccessibilityAction(name, label);
+    await performLabeledAction(name, label);
     expect(getNumberField()).toHaveDisplayValue(expected);
   });
 });
 
 test('1 has the accessibility action "Call voicemail" while the field is empty', async () => {
-  await runAccessibilityAction('1', 'Call voicemail');
+  await performLabeledAction('1', 'Call voicemail');
   expect(simulator.getPlacedCalls()).toEqual([
     { isVoicemail: true, simSlot: 0 },
   ]);
@@ -95,7 +96,7 @@ describe('editing "(415) 555-0132"', () => {
 
   test('Backspace deletes the digit before the cursor', async () => {
     await selectText(3);
-    await press('Backspace');
+    await pressButton('Backspace');
     await pressKeys('2');
     expect(getNumberField()).toHaveDisplayValue('(425) 555-0132');
   });
@@ -163,7 +164,7 @@ describe('Android’s selection events', () => {
 describe('Add to contacts', () => {
   test('opens the system’s editor with the number', async () => {
     await setText('646 555 0119');
-    await press(/Add to contacts/);
+    await pressButton(/Add to contacts/);
     expect(simulator.getOpenedScreens()).toEqual([
       { name: 'contactEditor', contactId: null, number: '6465550119' },
     ]);

@@ -1,19 +1,20 @@
 import { screen } from '@testing-library/react-native';
 import {
   advanceClock,
-  choose,
+  chooseOption,
+  deleteMyData,
   openSettings,
   openTab,
-  press,
+  pressButton,
+  pressCheckbox,
   receiveCall,
-  toggle,
-  typeInto,
+  toggleSwitch,
 } from '../../../test/appActions';
 import { UNKNOWN } from '../../../test/people';
 import { renderApp } from '../../../test/renderApp';
 import {
-  getChoice,
   getHeading,
+  getOption,
   queryButton,
 } from '../../../test/screenQueries';
 
@@ -29,8 +30,8 @@ const renderSchedule = async () => {
 
 const renderWithPreset = async presetName => {
   const simulator = await renderSchedule();
-  await press(new RegExp(`^${presetName}`));
-  await press('Save');
+  await pressButton(new RegExp(`^${presetName}`));
+  await pressButton('Save');
   return simulator;
 };
 
@@ -45,7 +46,7 @@ describe('a saved rule', () => {
   test('shows on the Dashboard with its reason and the next change', async () => {
     await renderWithPreset('Work hours');
     await openTab('Dashboard');
-    expect(getChoice('Meeting')).toBeChecked();
+    expect(getOption('Meeting')).toBeChecked();
     expect(screen.getByText('Scheduled since 9:00 AM')).toBeOnTheScreen();
     expect(screen.getByText('Next: Available from 5:00 PM')).toBeOnTheScreen();
   });
@@ -54,13 +55,13 @@ describe('a saved rule', () => {
     const simulator = await renderWithPreset('Sleep');
     await openTab('Dashboard');
     await advanceClock(simulator, 13 * HOUR_SECONDS);
-    expect(getChoice('Focus')).toBeChecked();
+    expect(getOption('Focus')).toBeChecked();
   });
 
   test('yields to a profile chosen by hand until it next starts', async () => {
     const simulator = await renderWithPreset('Work hours');
     await openTab('Dashboard');
-    await choose('Available');
+    await chooseOption('Available');
     expect(
       screen.getByText('Next: Meeting from tomorrow, 9:00 AM'),
     ).toBeOnTheScreen();
@@ -69,17 +70,17 @@ describe('a saved rule', () => {
 
   test('stops screening when it is switched off', async () => {
     const simulator = await renderWithPreset('Work hours');
-    await toggle(WORK_RULE);
+    await toggleSwitch(WORK_RULE);
     expect(await receiveCall(simulator, UNKNOWN.number)).toBe('allowed');
   });
 
   test('cannot be switched on over another rule', async () => {
     await renderWithPreset('Work hours');
-    await toggle(WORK_RULE);
-    await press('Add rule');
-    await choose('Focus');
-    await press('Save');
-    await toggle(WORK_RULE);
+    await toggleSwitch(WORK_RULE);
+    await pressButton('Add rule');
+    await chooseOption('Focus');
+    await pressButton('Save');
+    await toggleSwitch(WORK_RULE);
     expect(
       screen.getByText(/^This overlaps your Focus rule/),
     ).toBeOnTheScreen();
@@ -88,10 +89,10 @@ describe('a saved rule', () => {
 
   test('is restored by Undo after its deletion', async () => {
     await renderWithPreset('Work hours');
-    await press(`Edit ${WORK_RULE}`);
-    await press('Delete rule');
+    await pressButton(`Edit ${WORK_RULE}`);
+    await pressButton('Delete rule');
     expect(queryButton(`Edit ${WORK_RULE}`)).toBeNull();
-    await press('Undo');
+    await pressButton('Undo');
     expect(queryButton(`Edit ${WORK_RULE}`)).toBeOnTheScreen();
   });
 
@@ -99,9 +100,7 @@ describe('a saved rule', () => {
     const simulator = await renderWithPreset('Work hours');
     await openTab('Dashboard');
     await openSettings();
-    await press(/^Delete my data/);
-    await typeInto('Type DELETE to confirm', 'DELETE');
-    await press('Delete');
+    await deleteMyData();
     expect(await receiveCall(simulator, UNKNOWN.number)).toBe('allowed');
   });
 });
@@ -109,11 +108,11 @@ describe('a saved rule', () => {
 describe('the editor', () => {
   test('saves the changed days and hours', async () => {
     const simulator = await renderWithPreset('Work hours');
-    await press(`Edit ${WORK_RULE}`);
-    await press('Friday', 'checkbox');
+    await pressButton(`Edit ${WORK_RULE}`);
+    await pressCheckbox('Friday');
     simulator.setNextTimePickerAnswer(12 * 60 + 30);
-    await press(/^End/);
-    await press('Save');
+    await pressButton(/^End/);
+    await pressButton('Save');
     expect(
       queryButton('Edit Meeting · Mon, Tue, Wed, Thu, 9:00 AM – 12:30 PM'),
     ).toBeOnTheScreen();
@@ -121,9 +120,9 @@ describe('the editor', () => {
 
   test('refuses an overlap and names the other rule', async () => {
     await renderWithPreset('Sleep');
-    await press('Add rule');
-    await toggle('All day');
-    await press('Save');
+    await pressButton('Add rule');
+    await toggleSwitch('All day');
+    await pressButton('Save');
     expect(
       screen.getByText(/^This overlaps your Focus rule/),
     ).toBeOnTheScreen();
@@ -132,10 +131,10 @@ describe('the editor', () => {
 
   test('refuses an empty range', async () => {
     const simulator = await renderSchedule();
-    await press('Add rule');
+    await pressButton('Add rule');
     simulator.setNextTimePickerAnswer(9 * 60);
-    await press(/^End/);
-    await press('Save');
+    await pressButton(/^End/);
+    await pressButton('Save');
     expect(
       screen.getByText(/^The start and end are the same/),
     ).toBeOnTheScreen();
@@ -143,7 +142,7 @@ describe('the editor', () => {
 
   test('refuses a rule without days', async () => {
     await renderSchedule();
-    await press('Add rule');
+    await pressButton('Add rule');
     for (const day of [
       'Monday',
       'Tuesday',
@@ -151,28 +150,28 @@ describe('the editor', () => {
       'Thursday',
       'Friday',
     ]) {
-      await press(day, 'checkbox');
+      await pressCheckbox(day);
     }
-    await press('Save');
+    await pressButton('Save');
     expect(screen.getByText('Choose at least one day.')).toBeOnTheScreen();
   });
 
   test('asks before it discards changes', async () => {
     await renderSchedule();
-    await press('Add rule');
-    await choose('Focus');
-    await press('Back');
-    await press('Discard');
+    await pressButton('Add rule');
+    await chooseOption('Focus');
+    await pressButton('Back');
+    await pressButton('Discard');
     expect(getHeading('Switch profiles on time')).toBeOnTheScreen();
   });
 
   test('keeps the rule on screen when saving fails', async () => {
     const simulator = await renderSchedule();
-    await press('Add rule');
-    await choose('Focus');
+    await pressButton('Add rule');
+    await chooseOption('Focus');
     simulator.failMethod('telecom.writePolicy', { isOnce: true });
-    await press('Save');
-    expect(getChoice('Focus')).toBeChecked();
+    await pressButton('Save');
+    expect(getOption('Focus')).toBeChecked();
     expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
   });
 });

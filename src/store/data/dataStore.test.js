@@ -12,7 +12,7 @@ import {
 } from '../../../test/launchStores';
 import { DEFAULT_DATA } from '../persistence/collections';
 
-const launchWithDamaged = async (...keys) => {
+const launchWithDamagedValues = async (...keys) => {
   const { simulator } = await launchInFocus();
   keys.forEach(simulator.damageStoredValue);
   return launchStores(simulator);
@@ -20,13 +20,13 @@ const launchWithDamaged = async (...keys) => {
 
 describe('unreadable tags', () => {
   test('leave the tag table as it is', async () => {
-    const { simulator } = await launchWithDamaged('contactTags');
+    const { simulator } = await launchWithDamagedValues('contactTags');
     expect(await screenCall(simulator, ANA_NUMBER)).toBe('allowed');
     expect(await screenCall(simulator, BEN_NUMBER)).toBe('rejected');
   });
 
   test('refuse a new tag and say why', async () => {
-    const { getData, getToast } = await launchWithDamaged('numberTags');
+    const { getData, getToast } = await launchWithDamagedValues('numberTags');
     const isSaved = await getData().setTag({ contactId: BEN.id }, 'whitelist');
     expect(isSaved).toBe(false);
     expect(getToast().message).toMatch(/tags couldn’t be read/);
@@ -46,19 +46,19 @@ describe('unreadable tags', () => {
 });
 
 test('an unreadable profile becomes Available', async () => {
-  const { simulator } = await launchWithDamaged('profile');
+  const { simulator } = await launchWithDamagedValues('profile');
   expect(await screenCall(simulator, UNKNOWN_NUMBER)).toBe('allowed');
 });
 
 test('an unreadable schedule refuses a change', async () => {
-  const { simulator, getData } = await launchWithDamaged('schedule');
+  const { simulator, getData } = await launchWithDamagedValues('schedule');
   const storedValues = simulator.getStoredValues();
   expect(await getData().deleteScheduleRule('night')).toBe(false);
   expect(simulator.getStoredValues()).toEqual(storedValues);
 });
 
 test('an unreadable address book is rebuilt with its tags, and a toast says so', async () => {
-  const { getData, getToast } = await launchWithDamaged('addressBook');
+  const { getData, getToast } = await launchWithDamagedValues('addressBook');
   expect(getData()).toMatchObject({
     addressBook: { contacts: [{ id: ANA.id }, { id: BEN.id }] },
     contactTags: { ana: { tag: 'whitelist' } },
@@ -67,7 +67,7 @@ test('an unreadable address book is rebuilt with its tags, and a toast says so',
 });
 
 test('replacing unreadable settings does not bring Onboarding back', async () => {
-  const { simulator, getData } = await launchWithDamaged('settings');
+  const { simulator, getData } = await launchWithDamagedValues('settings');
   await getData().updateSettings({ theme: 'dark' });
   const { getLaunch } = await launchStores(simulator);
   expect(getLaunch().phase).toBe('tabs');
@@ -75,7 +75,7 @@ test('replacing unreadable settings does not bring Onboarding back', async () =>
 
 describe('resetting unreadable data', () => {
   test('keeps the readable collections', async () => {
-    const { simulator, getData } = await launchWithDamaged('numberTags');
+    const { simulator, getData } = await launchWithDamagedValues('numberTags');
     await getData().resetUnreadableData();
     expect((await launchStores(simulator)).getData()).toMatchObject({
       unreadableNames: [],
@@ -84,13 +84,17 @@ describe('resetting unreadable data', () => {
   });
 
   test('syncs an emptied address book', async () => {
-    const { getData } = await launchWithDamaged('addressBook', 'numberTags');
+    const { getData } = await launchWithDamagedValues(
+      'addressBook',
+      'numberTags',
+    );
     await getData().resetUnreadableData();
     expect(getData().addressBook.contacts).toHaveLength(2);
   });
 
   test('imports the events that waited in the journal', async () => {
-    const { simulator, getData } = await launchWithDamaged('screeningEvents');
+    const { simulator, getData } =
+      await launchWithDamagedValues('screeningEvents');
     await screenCall(simulator, UNKNOWN_NUMBER);
     await getData().resetUnreadableData();
     expect(getData().screeningEvents).toHaveLength(1);

@@ -1,5 +1,5 @@
-import { cloneDeep } from 'es-toolkit/object';
 import { set } from 'es-toolkit/compat';
+import { cloneDeep } from 'es-toolkit/object';
 import STORED_VALUES from '../../../__tests__/reliability/fixtures/storageVersion1.json';
 import { COLLECTIONS } from './collections';
 

@@ -3,7 +3,7 @@ const { test, expect } = require('./support/fixtures');
 
 test.use({ viewport: { width: 1280, height: 950 } });
 
-test('a newcomer sets up Focus and tries it from the simulator panel', async ({
+test('the simulator panel rings a phone that was set up in Focus', async ({
   page,
 }) => {
   await page.goto('/');

@@ -37,6 +37,7 @@ const DEFAULT_STATE = {
   clipboard: null,
   contacts: [],
   dialog: null,
+  systemNotice: null,
   nextTimePickerAnswer: undefined,
 };
 

@@ -78,3 +78,8 @@ body {
   padding: 24px;
   color: var(--secondary);
 }
+
+/* A phone draws a cursor in a focused field, and no ring. */
+#app input {
+  outline: none;
+}

@@ -3,6 +3,7 @@ import { createServiceError, requirePermission } from '../device/serviceError';
 import { isConnected } from './callMapper';
 
 const REMOTE_ANSWER_DELAY_MS = 2000;
+const NOTICE_DURATION_MS = 4000;
 
 const VOICEMAIL_NUMBER = '+14155550100';
 const EMERGENCY_NUMBERS = ['112', '911'];
@@ -85,10 +86,19 @@ export const createDialer = ({ device, calls, lifecycle, engine }) => {
     }
   };
 
+  const showNotice = systemNotice => {
+    device.update({ systemNotice });
+    device.clock.setTimer(
+      () => device.update({ systemNotice: null }),
+      NOTICE_DURATION_MS,
+    );
+  };
+
   // The preloaded dialer shows an emergency call, so the app sees no call.
   const placeEmergencyCall = number => {
     const lastEmergencyCallAt = device.clock.now();
     device.records.placedCalls.push({ number, simSlot: null });
+    showNotice(`The built-in phone app calls ${number}.`);
     engine.recordEmergencyCall(lastEmergencyCallAt);
     device.events.emit('emergencyCallRecorded', { lastEmergencyCallAt });
   };
@@ -100,7 +110,9 @@ export const createDialer = ({ device, calls, lifecycle, engine }) => {
     }
     validateRequest(simSlot);
     device.records.placedCalls.push({ number, simSlot });
-    if (!isServiceCode(number)) {
+    if (isServiceCode(number)) {
+      showNotice(`The system shows the carrier’s reply to ${number}.`);
+    } else {
       startOutgoingCall({ number, simSlot });
     }
   };

@@ -29,7 +29,7 @@ test('dashboard notices', async ({ app, capture }) => {
   await app.openTab('Keypad');
   await app.typeOnKeypad('911');
   await app.press('Call');
-  await app.simulate('endAllCalls');
+  await app.simulate('advanceClock', 60);
   await app.openTab('Dashboard');
   await capture('dashboard-emergency');
   await app.simulate('closeApp');
@@ -59,4 +59,6 @@ test('schedule', async ({ app, capture }) => {
   await capture('schedule');
   await app.openTab('Dashboard');
   await capture('dashboard-scheduled');
+  await app.choose('Available');
+  await capture('dashboard-schedule-overridden');
 });

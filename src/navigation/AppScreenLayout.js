@@ -21,6 +21,8 @@ export const AppScreenLayout = ({ children }) => {
 
   return (
     <View
+      // Not flattened, so that hiding it does not reparent the screen's views.
+      collapsable={false}
       aria-hidden={isHidden}
       style={[styles.layout, isHidden && styles.hidden]}
     >

@@ -29,7 +29,7 @@ export const ToastHost = ({ isAtTop }) => {
     <Snackbar
       key={toast.id}
       visible
-      action={toast.action}
+      action={toast.action && { ...toast.action, contentStyle: styles.action }}
       duration={
         toast.action ? ACTION_TOAST_DURATION_MS : PLAIN_TOAST_DURATION_MS
       }
@@ -43,5 +43,6 @@ export const ToastHost = ({ isAtTop }) => {
 };
 
 const styles = StyleSheet.create({
+  action: { minHeight: SIZE.touchTarget },
   toast: { borderRadius: RADIUS.control },
 });

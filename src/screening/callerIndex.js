@@ -1,4 +1,5 @@
 import memoizeOne from 'memoize-one';
+import { getExtensionDigits } from '../utils/dialableNumber';
 import { getMatchKey } from '../utils/phoneNumber';
 
 /**
@@ -97,4 +98,23 @@ export const identifyCaller = (callerIndex, normalized) => {
     candidate => candidate.normalized === entry.normalized,
   );
   return { contact, label: number?.label ?? '', tag: entry?.tag ?? 'untagged' };
+};
+
+/**
+ * Among contacts that share a number, such as a switchboard's, returns the one
+ * saved with the extension that `dialString` dials, or null.
+ */
+export const findContactByExtension = (callerIndex, normalized, dialString) => {
+  const extension = getExtensionDigits(dialString);
+  const hasExtension = number =>
+    number.normalized === normalized &&
+    getExtensionDigits(number.raw) === extension;
+  const contacts = getEntries(callerIndex, getMatchKey(normalized)).map(entry =>
+    callerIndex.contactsById.get(entry.contactId),
+  );
+  return (
+    (extension !== '' &&
+      contacts.find(contact => contact?.numbers.some(hasExtension))) ||
+    null
+  );
 };

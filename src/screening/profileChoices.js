@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit/array';
+
 /**
  * A profile chosen by hand. The list of choices is newest first. Choices with
  * an end time lie on top of the base choice, the first one without.
@@ -18,11 +20,22 @@ export const getLiveChoices = (choices, now) => {
     .filter(choice => choice.endsAt === null || choice.endsAt > now);
 };
 
-/** Keeps the previous state below the new choice, in case it gets an end time. */
-export const addChoice = (choices, profile, now) => [
-  { profile, chosenAt: now, endsAt: null },
-  ...getLiveChoices(choices, now),
-];
+/** Returns the newest choice without an end time that was made before `time`. */
+export const findChoiceBefore = (choices, time) =>
+  choices.find(({ chosenAt, endsAt }) => endsAt === null && chosenAt < time) ??
+  INITIAL_CHOICE;
+
+/**
+ * Keeps the previous state below the new choice, in case it gets an end time.
+ * During a rule's `occurrence` it also keeps the choice from before that, in
+ * case the schedule is resumed.
+ */
+export const addChoice = (choices, profile, now, occurrence = null) =>
+  uniq([
+    { profile, chosenAt: now, endsAt: null },
+    ...getLiveChoices(choices, now),
+    ...(occurrence ? [findChoiceBefore(choices, occurrence.startsAt)] : []),
+  ]);
 
 /** Sets the end time of the choice in force; a null `endsAt` removes it. */
 export const setChoiceEnd = (choices, endsAt, now) => {

@@ -28,9 +28,9 @@ export const createTagPatch = (data, targets, tag, now) => {
       : null;
     const contactId = target.contactId ?? entry?.contactId;
     const contact = callerIndex.contactsById.get(contactId);
-    const numbers = contact
-      ? getNormalizedNumbers(contact)
-      : data.contactTags[contactId]?.numbers;
+    const numbers =
+      data.contactTags[contactId]?.numbers ??
+      (contact && getNormalizedNumbers(contact));
     if (numbers) {
       setValue('contactTags', contactId, { tag, numbers });
     } else if (target.normalized) {

@@ -1,4 +1,6 @@
+import { union } from 'es-toolkit/array';
 import { omitBy } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
 import { getMatchKey } from '../utils/phoneNumber';
 import { indexTags, selectEntry } from './callerIndex';
 import { getNormalizedNumbers } from './contactRecords';
@@ -19,6 +21,19 @@ const findInheritedTag = (orphanedEntries, numbers) => {
   });
   return candidates.length > 0 ? selectEntry(candidates, null).tag : undefined;
 };
+
+const listRawNumbers = contact => contact?.numbers.map(({ raw }) => raw);
+
+// Another SIM country changes what a number saved without a country code
+// normalizes to, while its owner still calls from the earlier form.
+const getTaggedNumbers = (contact, previousContact, previousTag) =>
+  previousTag &&
+  isEqual(listRawNumbers(contact), listRawNumbers(previousContact))
+    ? union(
+        previousTag.numbers.filter(number => number.startsWith('+')),
+        getNormalizedNumbers(contact),
+      )
+    : getNormalizedNumbers(contact);
 
 const getDuplicateKey = (foldedName, normalized) =>
   `${getMatchKey(normalized)} ${foldedName}`;
@@ -77,7 +92,11 @@ export const mergeTags = ({
       findInheritedTag(orphanedEntries, gainedNumbers) ??
       findDuplicateTag(duplicateTags, contact);
     if (tag) {
-      const numbers = getNormalizedNumbers(contact);
+      const numbers = getTaggedNumbers(
+        contact,
+        previousContact,
+        contactTags[contact.id],
+      );
       mergedContactTags[contact.id] = { tag, numbers };
     }
   }

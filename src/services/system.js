@@ -1,7 +1,4 @@
-const MINUTES_PER_HOUR = 60;
-
-// A day without a daylight-saving change, so that every minute exists.
-const toPickerDate = minuteOfDay => new Date(2001, 0, 1, 0, minuteOfDay);
+import { MINUTE_MS } from '../constants/limits';
 
 /** Adapts the system features that need no code in TelecomBridge. */
 export const createSystemService = ({
@@ -25,10 +22,12 @@ export const createSystemService = ({
     new Promise((resolve, reject) => {
       timePicker.open({
         mode: 'time',
-        value: toPickerDate(minuteOfDay),
+        // In UTC, because Hermes and Java can disagree on a past local offset.
+        value: new Date(minuteOfDay * MINUTE_MS),
+        timeZoneOffsetInMinutes: 0,
         is24Hour: is24HourFormat,
         onValueChange: (_, date) =>
-          resolve(date.getHours() * MINUTES_PER_HOUR + date.getMinutes()),
+          resolve(date.getUTCHours() * 60 + date.getUTCMinutes()),
         onDismiss: () => resolve(null),
         onError: reject,
       });

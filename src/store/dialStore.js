@@ -75,6 +75,15 @@ export const createDialStore = (
         });
         return 'canceled';
       }
+      // Most phones cannot use their other SIM during a call.
+      const currentCall = callStore
+        .getState()
+        .calls.find(
+          call => call.state !== 'disconnected' && call.simSlot !== null,
+        );
+      if (currentCall) {
+        return currentCall.simSlot;
+      }
       await deviceStore.getState().refreshSimSlots();
       const simSlot = chooseSimSlot(
         deviceStore.getState().simSlots,

@@ -1,3 +1,5 @@
+import { getPostDialTail } from './phoneNumber';
+
 // "+44 (0)20…": the zero is dialed only without the country code.
 const OPTIONAL_TRUNK_PREFIX = /((?:\+|\b00)\s?\d{1,3}\)?[\s.-]*)\(0\)/;
 const EXTENSION_LABEL =
@@ -9,3 +11,7 @@ const EXTENSION_LABEL =
  */
 export const toDialableNumber = raw =>
   raw.replace(OPTIONAL_TRUNK_PREFIX, '$1').replace(EXTENSION_LABEL, '$1,');
+
+/** Returns the digits that are dialed after the number itself. */
+export const getExtensionDigits = raw =>
+  getPostDialTail(toDialableNumber(raw)).replace(/\D/g, '');

@@ -80,15 +80,19 @@ export const formatNumber = (raw, regionCode) => {
   if (isServiceCode(raw) || EXTENSION_TAIL.test(raw)) {
     return raw;
   }
-  const { possibleNumber } = parseNumber(raw, regionCode);
+  const { digits, possibleNumber } = parseNumber(raw, regionCode);
   if (!possibleNumber) {
     return raw;
   }
   const isDomestic = possibleNumber.getPossibleCountries().includes(regionCode);
-  return (
-    possibleNumber.format(isDomestic ? 'NATIONAL' : 'INTERNATIONAL') +
-    getPostDialTail(raw)
+  const formatted = possibleNumber.format(
+    isDomestic ? 'NATIONAL' : 'INTERNATIONAL',
   );
+  // A number saved for another country must not gain this one's trunk prefix.
+  const hasAddedDigits =
+    !digits.startsWith('+') &&
+    formatted.replace(/\D/g, '').length > digits.length;
+  return hasAddedDigits ? raw : formatted + getPostDialTail(raw);
 };
 
 /** Adds separators to a partly typed number, and changes none of its characters. */

@@ -72,3 +72,7 @@ test.each([
 ])('formats the partial number %j in %s as %j', (text, region, expected) => {
   expect(formatPartialNumber(text, region)).toBe(expected);
 });
+
+test('a number saved for another country gains no trunk prefix', () => {
+  expect(formatNumber('(415) 555-0108', 'DE')).toBe('(415) 555-0108');
+});

@@ -1,6 +1,7 @@
 import { useSimulatorUpdates } from '../useSimulatorUpdates';
 import { ContactEditor } from './ContactEditor';
 import { HomeScreen, LockScreen } from './IdleScreens';
+import { SystemCallNotice } from './SystemCallNotice';
 import { TimePicker } from './TimePicker';
 
 const FullScreenSurface = ({ simulator }) => {
@@ -22,11 +23,14 @@ const FullScreenSurface = ({ simulator }) => {
 /** Stand-ins for what Android draws over the app. */
 export const SystemSurfaces = ({ simulator }) => {
   useSimulatorUpdates(simulator);
-  const { dialog } = simulator.getDeviceState();
+  // A ringing call comes to the front of every dialog.
+  const isRinging = simulator.getCalls().some(call => call.state === 'ringing');
+  const dialog = isRinging ? null : simulator.getDeviceState().dialog;
 
   return (
     <>
       <FullScreenSurface simulator={simulator} />
+      <SystemCallNotice simulator={simulator} />
       {dialog?.type === 'timePicker' && (
         <TimePicker request={dialog} onClose={simulator.closeTimePicker} />
       )}

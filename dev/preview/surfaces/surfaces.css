@@ -114,3 +114,15 @@
   height: 72px;
   font-size: 32px;
 }
+
+.system-notice {
+  position: fixed;
+  inset: 12px 12px auto;
+  z-index: 10;
+  padding: 12px 16px;
+  border: 1px solid var(--outline);
+  border-radius: 16px;
+  background: var(--surface);
+  box-shadow: 0 6px 24px rgb(0 0 0 / 25%);
+  pointer-events: none;
+}

@@ -1,60 +1,70 @@
 import { chunk } from 'es-toolkit/array';
 import { StyleSheet, View } from 'react-native';
+import { RectButton } from 'react-native-gesture-handler';
 import { SIZE, SPACE } from '../../constants/layout';
 import { useColors } from '../../hooks/useColors';
 import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { KEY_LETTERS } from '../../utils/keypadLetters';
 import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
-import { Touchable } from './Touchable';
 
 const KEY_ROWS = chunk([...'123456789*0#'], 3);
+const LONG_PRESS_MS = 500;
 const SPOKEN_NAMES = { '*': 'Star', '#': 'Pound' };
 
 const DialKey = ({ dialKey, longPress, color, onPress }) => {
   const { isShort } = useCompactLayout();
+  const colors = useColors();
   const caption = longPress?.caption ?? KEY_LETTERS[dialKey]?.toUpperCase();
   return (
-    <Touchable
-      aria-label={SPOKEN_NAMES[dialKey] ?? dialKey}
+    // A Pressable takes one finger at a time, and would drop digits typed with two thumbs.
+    <RectButton
+      exclusive={false}
+      accessible
+      accessibilityRole="button"
+      accessibilityLabel={SPOKEN_NAMES[dialKey] ?? dialKey}
       accessibilityActions={
         longPress && [{ name: 'longpress', label: longPress.label }]
       }
       onAccessibilityAction={longPress?.onLongPress}
       onPress={() => onPress(dialKey)}
       onLongPress={longPress?.onLongPress}
+      delayLongPress={LONG_PRESS_MS}
+      rippleColor={colors.ripple}
       style={[
         styles.key,
         isShort && styles.shortKey,
-        { backgroundColor: color },
+        { backgroundColor: colors[color] },
       ]}
     >
-      <View style={styles.symbol}>
-        {dialKey === '*' ? (
-          <AppIcon name="asterisk" size={17} color="text" />
-        ) : (
-          <AppText
-            allowFontScaling={false}
-            style={isShort ? styles.shortDigit : styles.digit}
-          >
-            {dialKey}
-          </AppText>
-        )}
+      <View style={styles.face}>
+        <View style={styles.symbol}>
+          {dialKey === '*' ? (
+            <AppIcon name="asterisk" size={17} color="text" />
+          ) : (
+            <AppText
+              allowFontScaling={false}
+              style={isShort ? styles.shortDigit : styles.digit}
+            >
+              {dialKey}
+            </AppText>
+          )}
+        </View>
+        <View style={styles.caption}>
+          {longPress?.icon ? (
+            <AppIcon name={longPress.icon} size={14} color="secondaryText" />
+          ) : (
+            <AppText
+              color="secondaryText"
+              allowFontScaling={false}
+              style={styles.letters}
+            >
+              {caption}
+            </AppText>
+          )}
+        </View>
       </View>
-      <View style={styles.caption}>
-        {longPress?.icon ? (
-          <AppIcon name={longPress.icon} size={14} color="secondaryText" />
-        ) : (
-          <AppText
-            color="secondaryText"
-            allowFontScaling={false}
-            style={styles.letters}
-          >
-            {caption}
-          </AppText>
-        )}
-      </View>
-    </Touchable>
+    </RectButton>
   );
 };
 
@@ -63,7 +73,6 @@ const DialKey = ({ dialKey, longPress, color, onPress }) => {
  * `caption` or an `icon`. `keyColor` names a theme color.
  */
 export const DialKeys = ({ keyColor, longPresses = {}, onPress }) => {
-  const colors = useColors();
   const { isShort } = useCompactLayout();
   const gap = isShort ? SPACE.xs : SPACE.sm;
   return (
@@ -75,7 +84,7 @@ export const DialKeys = ({ keyColor, longPresses = {}, onPress }) => {
               key={dialKey}
               dialKey={dialKey}
               longPress={longPresses[dialKey]}
-              color={colors[keyColor]}
+              color={keyColor}
               onPress={onPress}
             />
           ))}
@@ -90,10 +99,9 @@ const styles = StyleSheet.create({
   key: {
     flex: 1,
     height: SIZE.callControl,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: 20,
   },
+  face: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   shortKey: { height: SIZE.touchTarget, borderRadius: 16 },
   symbol: { height: 30, justifyContent: 'center' },
   digit: { fontSize: 28, lineHeight: 32 },

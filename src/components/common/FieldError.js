@@ -9,7 +9,7 @@ export const FieldError = ({ message }) =>
       <AppIcon name="alert-circle" size={16} />
       <AppText
         role="alert"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="secondary"
         color="primary"
         style={styles.message}

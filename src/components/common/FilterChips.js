@@ -7,7 +7,7 @@ export const FilterChips = ({ options, value, onChange }) => (
   <ScrollView
     horizontal
     role="radiogroup"
-    aria-label="Filter"
+    accessibilityLabel="Filter"
     showsHorizontalScrollIndicator={false}
     keyboardShouldPersistTaps="handled"
     style={styles.scroller}

@@ -5,7 +5,12 @@ import { PROFILE_IDS, PROFILES } from '../../screening/profiles';
 import { ChoiceChip } from './ChoiceChip';
 
 export const ProfileChips = ({ value, note, onChange }) => (
-  <View role="radiogroup" aria-label="Profile" style={styles.chips}>
+  <View
+    collapsable={false}
+    role="radiogroup"
+    aria-label="Profile"
+    style={styles.chips}
+  >
     {PROFILE_IDS.map(profileId => (
       <ChoiceChip
         key={profileId}

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Dimensions, Pressable, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useColors } from '../../hooks/useColors';
@@ -51,9 +51,17 @@ export const ScreenModal = ({
   return (
     <Modal
       isVisible={isVisible}
-      onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      backdropColor={colors.backdrop}
+      customBackdrop={
+        <Pressable
+          role="button"
+          aria-label="Close"
+          onPress={() => onClose()}
+          style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
+        />
+      }
+      // The default is the window's height, which excludes the system bars before Android 15.
+      deviceHeight={Dimensions.get('screen').height}
       backdropOpacity={0.5}
       animationInTiming={duration}
       animationOutTiming={duration}
@@ -67,3 +75,7 @@ export const ScreenModal = ({
     />
   );
 };
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1 },
+});

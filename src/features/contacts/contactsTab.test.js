@@ -155,6 +155,12 @@ describe('tagging a typed number', () => {
     ).toBeOnTheScreen();
   });
 
+  test('refuses a number that would retag a contact whose number only ends alike', async () => {
+    await renderContacts();
+    await tagTypedNumber('215 555 0132');
+    expect(screen.getByText(/same 9 digits as Maya Okafor/)).toBeOnTheScreen();
+  });
+
   test('refuses a number without its area code, which could never match', async () => {
     await renderContacts({ scenario: 'empty' });
     await tagTypedNumber('555-0119');

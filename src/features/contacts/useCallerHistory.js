@@ -8,6 +8,14 @@ import { getMatchKey } from '../../utils/phoneNumber';
 
 const PAGE_SIZE = 10;
 
+// The log cannot be queried for withheld calls, so its newest entries are filtered.
+const WITHHELD_SCAN_LIMIT = 1000;
+
+const readWithheldCalls = async readCallLog =>
+  (await readCallLog({ limit: WITHHELD_SCAN_LIMIT })).filter(
+    entry => entry.number === '',
+  );
+
 /**
  * The calls of one caller, newest first. `numbers` is a stable list of
  * `{ raw, normalized }`; a withheld caller has one with both empty.
@@ -22,9 +30,11 @@ export const useCallerHistory = numbers => {
     async readCallLog => {
       const limit = rowLimit + 1;
       const pages = await Promise.all(
-        numbers
-          .filter(({ raw }) => raw !== '')
-          .map(({ raw }) => readCallLog({ limit, number: raw })),
+        numbers.map(({ raw }) =>
+          raw === ''
+            ? readWithheldCalls(readCallLog)
+            : readCallLog({ limit, number: raw }),
+        ),
       );
       const entries = orderBy(
         uniqBy(pages.flat(), entry => entry.id),

@@ -2,8 +2,10 @@ import { screen } from '@testing-library/react-native';
 import {
   advanceClock,
   chooseOption,
+  openSettings,
   pressButton,
   receiveCall,
+  toggleSwitch,
 } from '../../../test/appActions';
 import { UNKNOWN } from '../../../test/people';
 import { actAndSettle, launchApp, renderApp } from '../../../test/renderApp';
@@ -49,6 +51,24 @@ describe('the profile', () => {
     expect(getOption('Available')).toBeChecked();
   });
 
+  test('the card mentions the bypass while it is on', async () => {
+    await renderEmptyApp();
+    await chooseOption('Focus');
+    await openSettings();
+    await toggleSwitch(/^Emergency bypass/);
+    await pressButton('Back');
+    expect(screen.getByText(/rings if it calls twice/)).toBeOnTheScreen();
+  });
+
+  test('unreadable tags are not reported as an empty whitelist', async () => {
+    await renderApp({
+      prepare: phone => phone.damageStoredValue('contactTags'),
+    });
+    await chooseOption('Focus');
+    expect(queryButton(/^Nobody can ring/)).toBeNull();
+    expect(queryButton(/^Whitelisted/)).toBeNull();
+  });
+
   test('a profile that nobody can ring in has a warning', async () => {
     await renderEmptyApp();
     await chooseOption('Focus');
@@ -88,7 +108,7 @@ describe('a timed profile', () => {
     await chooseOption('Meeting');
     await chooseTimedProfile('Focus', '2 hours');
     expect(queryButton('Until 11:00 AM')).toBeOnTheScreen();
-    expect(screen.getByText('Then Meeting')).toBeOnTheScreen();
+    expect(screen.getByText('Next: Meeting')).toBeOnTheScreen();
   });
 
   test('the earlier profile returns at the end time', async () => {
@@ -97,6 +117,13 @@ describe('a timed profile', () => {
     await chooseTimedProfile('Focus', '30 minutes');
     await advanceClock(simulator, HOUR_SECONDS / 2);
     expect(getOption('Meeting')).toBeChecked();
+  });
+
+  test('the returned profile dates from the end time', async () => {
+    const simulator = await renderEmptyApp();
+    await chooseTimedProfile('Focus', '1 hour');
+    await advanceClock(simulator, 2 * HOUR_SECONDS);
+    expect(screen.getByText('Since 10:00 AM')).toBeOnTheScreen();
   });
 
   test('an interrupted timed profile returns with its own end time', async () => {

@@ -2,7 +2,7 @@ import { PROFILES } from '../../screening/profiles';
 
 /** Says why the profile is in force. `status` is the result of `useProfileInForce`. */
 export const describeSource = (status, formatInlineTime) => {
-  const { source, since, hasRules, now } = status;
+  const { source, since, resumedAt, hasRules, now } = status;
   if (source === 'emergency') {
     return `Emergency call at ${formatInlineTime(since, now)}`;
   }
@@ -15,7 +15,8 @@ export const describeSource = (status, formatInlineTime) => {
       ? 'Nothing is scheduled now'
       : `Chosen ${formatInlineTime(since, now)}`;
   }
-  return since === 0 ? 'Since setup' : `Since ${formatInlineTime(since, now)}`;
+  const start = Math.max(since, resumedAt);
+  return start === 0 ? 'Since setup' : `Since ${formatInlineTime(start, now)}`;
 };
 
 /** Says what comes next, or returns null if nothing will. */
@@ -26,6 +27,6 @@ export const describeNextChange = (status, formatInlineTime) => {
   }
   const { name } = PROFILES[nextChange.profile];
   return source === 'timed' && nextChange.at === endsAt
-    ? `Then ${name}`
+    ? `Next: ${name}`
     : `Next: ${name} from ${formatInlineTime(nextChange.at, now)}`;
 };

@@ -195,3 +195,14 @@ describe('without the Phone permission or the role', () => {
     expect(getButton('Call')).toBeEnabled();
   });
 });
+
+test('a call added during a call uses the same SIM without asking', async () => {
+  const simulator = await renderApp({ scenario: 'empty' });
+  await receiveCall(simulator, '+14155550132', { simSlot: 1 });
+  await pressButton('Answer');
+  await pressButton('Add call');
+  await dialNumber('6465550119');
+  expect(simulator.getPlacedCalls()).toEqual([
+    { number: '6465550119', simSlot: 1 },
+  ]);
+});

@@ -68,6 +68,24 @@ describe('a saved rule', () => {
     expect(await receiveCall(simulator, UNKNOWN.number)).toBe('allowed');
   });
 
+  test('still ends on time after its profile is chosen again', async () => {
+    const simulator = await renderWithPreset('Work hours');
+    await openTab('Dashboard');
+    await chooseOption('Block All');
+    await chooseOption('Focus');
+    await chooseOption('Meeting');
+    await advanceClock(simulator, 8 * HOUR_SECONDS);
+    expect(getOption('Available')).toBeChecked();
+  });
+
+  test('can be resumed after a profile was chosen by hand', async () => {
+    const simulator = await renderWithPreset('Work hours');
+    await openTab('Dashboard');
+    await chooseOption('Available');
+    await pressButton(/^Resume schedule/);
+    expect(await receiveCall(simulator, UNKNOWN.number)).toBe('rejected');
+  });
+
   test('stops screening when it is switched off', async () => {
     const simulator = await renderWithPreset('Work hours');
     await toggleSwitch(WORK_RULE);

@@ -1,30 +1,48 @@
-import { addChoice, setChoiceEnd } from '../../screening/profileChoices';
+import {
+  addChoice,
+  findChoiceBefore,
+  setChoiceEnd,
+} from '../../screening/profileChoices';
 import { resolveProfileInForce } from '../../screening/profileInForce';
-import { getEnabledRules } from '../../screening/ruleOccurrences';
+import {
+  findCurrentOccurrence,
+  getEnabledRules,
+} from '../../screening/ruleOccurrences';
 
 export const createProfileActions = ({
   services: { clock },
   deviceStore,
   commit,
 }) => {
-  const resolveCurrentProfile = state =>
-    resolveProfileInForce(
-      {
-        choices: state.profile,
-        rules: getEnabledRules(state.schedule),
-        lastEmergencyCallAt: deviceStore.getState().lastEmergencyCallAt,
-      },
-      clock.now(),
+  /** Returns the choices after a tap on `profileId`, or null if the tap changes nothing. */
+  const applyChoice = ({ profile: choices, schedule }, profileId) => {
+    const now = clock.now();
+    const rules = getEnabledRules(schedule);
+    const { lastEmergencyCallAt } = deviceStore.getState();
+    const { profile, source } = resolveProfileInForce(
+      { choices, rules, lastEmergencyCallAt },
+      now,
     );
+    const occurrence = findCurrentOccurrence(rules, now);
+
+    if (source === 'emergency') {
+      return addChoice(choices, profileId, now, occurrence);
+    }
+    // A second tap keeps the end time.
+    if (profile === profileId) {
+      return null;
+    }
+    // Returning to the rule's profile resumes the rule. A new choice would outlast it.
+    return occurrence?.rule.profile === profileId
+      ? [findChoiceBefore(choices, occurrence.startsAt)]
+      : addChoice(choices, profileId, now, occurrence);
+  };
 
   return {
-    /** Choosing the profile in force changes nothing, so a second tap keeps its end time. */
     chooseProfile: profileId =>
       commit(state => {
-        const { profile, source } = resolveCurrentProfile(state);
-        return profile === profileId && source !== 'emergency'
-          ? null
-          : { profile: addChoice(state.profile, profileId, clock.now()) };
+        const profile = applyChoice(state, profileId);
+        return profile && { profile };
       }, 'Couldn’t switch the profile. Try again.'),
 
     /** A null `endsAt` removes the end time. */

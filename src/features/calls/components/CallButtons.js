@@ -17,7 +17,11 @@ const RoundButton = ({
 }) => {
   const colors = useColors();
   return (
-    <View style={[styles.button, disabled && styles.disabled]}>
+    // A flattened view would be reparented when its opacity changes, which can crash a closing screen.
+    <View
+      collapsable={false}
+      style={[styles.button, disabled && styles.disabled]}
+    >
       <Touchable
         disabled={disabled}
         style={[

@@ -5,8 +5,10 @@ import { PillButton } from '../../../components/common/PillButton';
 import { TAG_APPEARANCE } from '../../../constants/appearance';
 import { SPACE } from '../../../constants/layout';
 import { useCompactLayout } from '../../../hooks/useCompactLayout';
+import { useProfileInForce } from '../../../hooks/useProfileInForce';
 import { useSimLabel } from '../../../hooks/useSimLabel';
-import { useCallStore } from '../../../store/StoreProvider';
+import { hasUnreadableTags } from '../../../store/data/snapshotFiles';
+import { useCallStore, useDataStore } from '../../../store/StoreProvider';
 import { formatNumberLabel } from '../../../utils/text';
 import { describeAnswerEffect } from '../callView';
 import { useCallParty } from '../useCallParty';
@@ -20,6 +22,8 @@ const IncomingCaller = ({ call, isWaiting }) => {
   const { isShort } = useCompactLayout();
   const party = useCallParty(call);
   const simLabel = useSimLabel(call.simSlot);
+  const areTagsUnreadable = useDataStore(hasUnreadableTags);
+  const { source } = useProfileInForce();
   const avatarSize = isShort ? 72 : 120;
   const tag = TAG_APPEARANCE[party.tag];
 
@@ -42,7 +46,12 @@ const IncomingCaller = ({ call, isWaiting }) => {
           party.name && party.getFormattedNumber(),
         ]}
       />
-      <CallPill icon={tag.icon}>{tag.icon ? tag.label : 'Untagged'}</CallPill>
+      {!areTagsUnreadable && (
+        <CallPill icon={tag.icon}>{tag.icon ? tag.label : 'Untagged'}</CallPill>
+      )}
+      {source === 'emergency' && (
+        <CallPill icon="alarm-light">After your emergency call</CallPill>
+      )}
       {call.isBypassed && (
         <CallPill icon="alarm-light">Repeat call · Emergency bypass</CallPill>
       )}

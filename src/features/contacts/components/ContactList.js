@@ -1,6 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { ListHeading } from '../../../components/common/SectionLabel';
 import { useDataStore } from '../../../store/StoreProvider';
 import { ContactRow } from './ContactRow';
@@ -53,7 +54,7 @@ export const ContactList = ({
       ListHeaderComponent={hasStarredOffer ? StarredOffer : null}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       refreshing={isRefreshing}
       onRefresh={refreshContacts}
     />

@@ -11,7 +11,7 @@ const FILTER_STATES = {
   blacklist: {
     icon: 'flag',
     title: 'Nobody is blacklisted.',
-    message: `Blacklist is a second group, not a block list. ${describeRingingProfiles('blacklist')}.`,
+    message: `Blacklisting doesn’t block anyone by itself. ${describeRingingProfiles('blacklist')}.`,
   },
   untagged: { icon: 'tag-check', title: 'Everyone has a tag.' },
 };

@@ -69,6 +69,5 @@ const styles = StyleSheet.create({
     height: SIZE.touchTarget,
     padding: 0,
     fontSize: 16,
-    outlineWidth: 0,
   },
 });

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { PillButton } from '../../../components/common/PillButton';
 import { Sheet, SheetOption } from '../../../components/common/Sheet';
 import { TAG_APPEARANCE } from '../../../constants/appearance';
@@ -20,6 +20,8 @@ export const SelectionBar = ({ selection, items }) => {
 
   const tagSelection = async tag => {
     setSheetVisible(false);
+    // The keyboard would cover the toast and its Undo.
+    Keyboard.dismiss();
     const targets = [...selectedItems.values()].map(toTagTarget);
     if (await tagWithUndo(targets, tag, subject)) {
       endSelection();

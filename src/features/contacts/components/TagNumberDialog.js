@@ -17,7 +17,7 @@ export const TagNumberDialog = ({ isVisible, onClose }) => {
   const callerIndex = useDataStore(getCallerIndex);
   const tagWithUndo = useTagWithUndo();
   const { control, handleSubmit, reset } = useForm({
-    resolver: yupResolver(createNumberTagSchema(regionCode)),
+    resolver: yupResolver(createNumberTagSchema(regionCode, callerIndex)),
     defaultValues: { number: '', tag: 'whitelist' },
   });
 

@@ -7,7 +7,9 @@ import { IconButton } from '../../../components/common/IconButton';
 import { Screen, ScreenContent } from '../../../components/common/Screen';
 import { SectionLabel } from '../../../components/common/SectionLabel';
 import { TileRow } from '../../../components/common/TileRow';
+import { UnreadableDataBanner } from '../../../components/common/UnreadableDataBanner';
 import { SPACE } from '../../../constants/layout';
+import { hasUnreadableTags } from '../../../store/data/snapshotFiles';
 import { useDataStore, useSystemStore } from '../../../store/StoreProvider';
 import { CallerHistory } from '../components/CallerHistory';
 import { ContactHeader } from '../components/ContactHeader';
@@ -52,6 +54,7 @@ const NumberList = ({ subject: { numbers, tag } }) => (
 
 export const ContactDetailScreen = ({ navigation, route }) => {
   const subject = useDetailSubject(route.params);
+  const areTagsUnreadable = useDataStore(hasUnreadableTags);
   const setTag = useDataStore(state => state.setTag);
 
   if (subject === null) {
@@ -73,7 +76,8 @@ export const ContactDetailScreen = ({ navigation, route }) => {
       </StackHeader>
       <ScreenContent hasBottomInset>
         <ContactHeader title={subject.title} avatar={subject.avatar} />
-        {subject.tagTarget && (
+        {areTagsUnreadable && <UnreadableDataBanner />}
+        {!areTagsUnreadable && subject.tagTarget && (
           <Card style={styles.tagCard}>
             <TagSelector
               value={subject.tag}

@@ -3,13 +3,16 @@ import { TabHeader } from '../../../components/common/Headers';
 import { Screen } from '../../../components/common/Screen';
 import { useAccessAction } from '../../../hooks/useAccessAction';
 import { ContactBrowser } from '../components/ContactBrowser';
+import { KeyboardInset } from '../components/KeyboardInset';
 
 export const ContactsScreen = () => {
   const accessAction = useAccessAction('contacts');
   if (accessAction === null) {
     return (
       <Screen>
-        <ContactBrowser />
+        <KeyboardInset>
+          <ContactBrowser />
+        </KeyboardInset>
       </Screen>
     );
   }

@@ -10,6 +10,7 @@ import { TABS } from '../../../constants/routes';
 import { useColors } from '../../../hooks/useColors';
 import { useOpenTab } from '../../../hooks/useOpenTab';
 import { getTagCounts } from '../../../screening/tagCounts';
+import { hasUnreadableTags } from '../../../store/data/snapshotFiles';
 import { useDataStore } from '../../../store/StoreProvider';
 import { formatCount } from '../../../utils/text';
 import { Statistic } from './Statistic';
@@ -41,6 +42,7 @@ const ProportionBar = ({ counts }) => {
 export const ContactsCard = () => {
   const openTab = useOpenTab();
   const counts = useDataStore(getTagCounts);
+  const areTagsUnreadable = useDataStore(hasUnreadableTags);
   const openContacts = filter => openTab(TABS.contacts, { filter });
 
   return (
@@ -51,19 +53,23 @@ export const ContactsCard = () => {
         </AppText>
         <AppIcon name="chevron-right" color="secondaryText" />
       </Touchable>
-      <ProportionBar counts={counts} />
-      <View style={styles.statistics}>
-        {GROUPS.map(({ tag, label, color }) => (
-          <Statistic
-            key={tag}
-            label={label}
-            count={counts[tag]}
-            icon={TAG_APPEARANCE[tag].icon}
-            iconColor={color}
-            onPress={() => openContacts(tag)}
-          />
-        ))}
-      </View>
+      {!areTagsUnreadable && (
+        <>
+          <ProportionBar counts={counts} />
+          <View style={styles.statistics}>
+            {GROUPS.map(({ tag, label, color }) => (
+              <Statistic
+                key={tag}
+                label={label}
+                count={counts[tag]}
+                icon={TAG_APPEARANCE[tag].icon}
+                iconColor={color}
+                onPress={() => openContacts(tag)}
+              />
+            ))}
+          </View>
+        </>
+      )}
       <SyncProgress style={styles.progress} />
     </Card>
   );

@@ -1,12 +1,12 @@
 import { Banner } from '../../../components/common/Banner';
 import { SetupBanner } from '../../../components/common/SetupBanner';
+import { UnreadableDataBanner } from '../../../components/common/UnreadableDataBanner';
 import { selectIsGranted } from '../../../store/deviceStore';
 import {
   useDataStore,
   useDeviceStore,
   useSystemStore,
 } from '../../../store/StoreProvider';
-import { UnreadableDataBanner } from './UnreadableDataBanner';
 
 const SnapshotBanner = () => {
   const isSnapshotInvalid = useDataStore(state => state.isSnapshotInvalid);

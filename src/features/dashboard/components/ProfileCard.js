@@ -9,11 +9,12 @@ import { useColors } from '../../../hooks/useColors';
 import { useCompactLayout } from '../../../hooks/useCompactLayout';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { PROFILES } from '../../../screening/profiles';
+import { useDataStore } from '../../../store/StoreProvider';
 import { describeNextChange, describeSource } from '../profileStatusText';
 import { EndTimeSheet } from './EndTimeSheet';
 import { ProfileBackdrop } from './ProfileBackdrop';
 
-const getCardText = (status, isScreeningActive) => {
+const getCardText = (status, isScreeningActive, hasBypass) => {
   if (!isScreeningActive) {
     return { label: 'Not active', summary: 'Every call rings for now.' };
   }
@@ -24,7 +25,14 @@ const getCardText = (status, isScreeningActive) => {
         'Every call rings for 2 hours, so that help can call you back. Choose a profile to end this.',
     };
   }
-  return { label: 'Active profile', summary: PROFILES[status.profile].summary };
+  const { summary, permitsBypass } = PROFILES[status.profile];
+  return {
+    label: 'Active profile',
+    summary:
+      hasBypass && permitsBypass
+        ? `${summary} An untagged number rings if it calls twice.`
+        : summary,
+  };
 };
 
 /** `status` is the result of `useProfileInForce`. */
@@ -32,8 +40,9 @@ export const ProfileCard = ({ status, isScreeningActive }) => {
   const colors = useColors();
   const { isNarrow } = useCompactLayout();
   const { formatInlineTime } = useTimeFormat();
+  const hasBypass = useDataStore(state => state.settings.emergencyBypass);
   const [isSheetVisible, setSheetVisible] = useState(false);
-  const { label, summary } = getCardText(status, isScreeningActive);
+  const { label, summary } = getCardText(status, isScreeningActive, hasBypass);
   const nextChangeText = describeNextChange(status, formatInlineTime);
 
   return (
@@ -46,7 +55,7 @@ export const ProfileCard = ({ status, isScreeningActive }) => {
           </AppText>
           <AppText
             role="heading"
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             variant={isNarrow ? 'figure' : 'display'}
             color="onAccent"
             maxFontSizeMultiplier={1.3}
@@ -122,6 +131,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     justifyContent: 'space-between',
     columnGap: SPACE.sm,
+    rowGap: SPACE.xs,
     marginTop: SPACE.xs,
   },
 });

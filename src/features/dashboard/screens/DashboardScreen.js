@@ -1,8 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { TabHeader } from '../../../components/common/Headers';
 import { ProfileChips } from '../../../components/common/ProfileChips';
+import { ScheduleOverrideBanner } from '../../../components/common/ScheduleOverrideBanner';
 import { Screen, ScreenContent } from '../../../components/common/Screen';
 import { SPACE } from '../../../constants/layout';
+import { useProfileInForce } from '../../../hooks/useProfileInForce';
 import { selectIsGranted } from '../../../store/deviceStore';
 import { useDataStore, useDeviceStore } from '../../../store/StoreProvider';
 import { ContactsCard } from '../components/ContactsCard';
@@ -11,7 +13,6 @@ import { DashboardNotices } from '../components/DashboardNotices';
 import { NoCallersBanner } from '../components/NoCallersBanner';
 import { ProfileCard } from '../components/ProfileCard';
 import { RejectionsCard } from '../components/RejectionsCard';
-import { useProfileInForce } from '../useProfileInForce';
 
 export const DashboardScreen = () => {
   const status = useProfileInForce();
@@ -34,6 +35,7 @@ export const DashboardScreen = () => {
           onChange={chooseProfile}
         />
         {isScreeningActive && <NoCallersBanner profile={status.profile} />}
+        <ScheduleOverrideBanner />
         <RejectionsCard />
         <ContactsCard />
       </ScreenContent>

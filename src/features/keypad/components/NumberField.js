@@ -69,6 +69,5 @@ const styles = StyleSheet.create({
     height: SIZE.touchTarget,
     padding: 0,
     textAlign: 'center',
-    outlineWidth: 0,
   },
 });

@@ -3,9 +3,11 @@ import { AppText } from '../../../components/common/AppText';
 import { RowGroup } from '../../../components/common/Card';
 import { TabHeader } from '../../../components/common/Headers';
 import { IconButton } from '../../../components/common/IconButton';
+import { ScheduleOverrideBanner } from '../../../components/common/ScheduleOverrideBanner';
 import { Screen, ScreenContent } from '../../../components/common/Screen';
 import { SectionLabel } from '../../../components/common/SectionLabel';
 import { SetupBanner } from '../../../components/common/SetupBanner';
+import { UnreadableDataBanner } from '../../../components/common/UnreadableDataBanner';
 import { SCREEN_MARGIN, SPACE } from '../../../constants/layout';
 import { ROUTES } from '../../../constants/routes';
 import { getEnabledRules } from '../../../screening/ruleOccurrences';
@@ -16,6 +18,9 @@ import { WeekOverview } from '../components/WeekOverview';
 
 export const ScheduleScreen = ({ navigation }) => {
   const schedule = useDataStore(state => state.schedule);
+  const isUnreadable = useDataStore(state =>
+    state.unreadableNames.includes('schedule'),
+  );
   const addRule = preset =>
     navigation.navigate(ROUTES.scheduleRule, { preset });
 
@@ -25,6 +30,8 @@ export const ScheduleScreen = ({ navigation }) => {
         <IconButton icon="plus" label="Add rule" onPress={addRule} />
       </TabHeader>
       <SetupBanner isRoleOnly style={styles.banner} />
+      {isUnreadable && <UnreadableDataBanner style={styles.banner} />}
+      <ScheduleOverrideBanner style={styles.banner} />
       {schedule.length === 0 ? (
         <EmptySchedule onChoosePreset={addRule} />
       ) : (

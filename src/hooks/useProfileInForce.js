@@ -1,11 +1,14 @@
-import { useNow, useRenderAt } from '../../hooks/useNow';
-import { getLiveChoices, setChoiceEnd } from '../../screening/profileChoices';
+import { getLiveChoices, setChoiceEnd } from '../screening/profileChoices';
 import {
   findNextChange,
   resolveProfileInForce,
-} from '../../screening/profileInForce';
-import { getEnabledRules } from '../../screening/ruleOccurrences';
-import { useDataStore, useDeviceStore } from '../../store/StoreProvider';
+} from '../screening/profileInForce';
+import {
+  findCurrentOccurrence,
+  getEnabledRules,
+} from '../screening/ruleOccurrences';
+import { useDataStore, useDeviceStore } from '../store/StoreProvider';
+import { useNow, useRenderAt } from './useNow';
 
 /** Returns the `ProfileInForce` with what the profile card shows beside it, and keeps it current. */
 export const useProfileInForce = () => {
@@ -29,6 +32,15 @@ export const useProfileInForce = () => {
         { ...inputs, choices: setChoiceEnd(inputs.choices, endsAt, now) },
         endsAt,
       ).profile,
+    scheduledProfile:
+      findCurrentOccurrence(inputs.rules, now)?.rule.profile ?? null,
+    /** When the last timed profile ended, or 0. */
+    resumedAt: Math.max(
+      0,
+      ...inputs.choices.map(({ endsAt }) =>
+        endsAt !== null && endsAt <= now ? endsAt : 0,
+      ),
+    ),
     hasRules: inputs.rules.length > 0,
     canSetEnd:
       isChosenByHand && ['manual', 'timed'].includes(profileInForce.source),

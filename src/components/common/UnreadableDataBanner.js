@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { Banner } from '../../../components/common/Banner';
-import { Dialog } from '../../../components/common/Dialog';
-import { formatCollectionLabels } from '../../../store/persistence/collections';
-import { useDataStore } from '../../../store/StoreProvider';
+import { formatCollectionLabels } from '../../store/persistence/collections';
+import { useDataStore } from '../../store/StoreProvider';
+import { Banner } from './Banner';
+import { Dialog } from './Dialog';
 
-export const UnreadableDataBanner = () => {
+export const UnreadableDataBanner = ({ style }) => {
   const unreadableNames = useDataStore(state => state.unreadableNames);
   const resetUnreadableData = useDataStore(state => state.resetUnreadableData);
   const [isDialogVisible, setDialogVisible] = useState(false);
@@ -21,6 +21,7 @@ export const UnreadableDataBanner = () => {
         title={`Couldn’t read your ${labels}`}
         message="Tap to see what you can do"
         onPress={() => setDialogVisible(true)}
+        style={style}
       />
       <Dialog
         title="Reset what can’t be read?"

@@ -80,3 +80,36 @@ test('a keypad key types at the cursor', async ({ app, page }) => {
 
   await expect(field).toHaveValue('(415) 555-0132');
 });
+
+test('holding 0 types a plus and no zero', async ({ app, page }) => {
+  await app.open();
+  await app.openTab('Keypad');
+
+  await app.findByRole('button', '0').click({ delay: 900 });
+
+  await expect(page.getByLabel('Phone number')).toHaveValue('+');
+});
+
+test('a tap outside a sheet closes it', async ({ app }) => {
+  await app.open();
+  await app.choose('Focus');
+  await app.press('Set end time');
+
+  await app.findByRole('button', 'Close').click({ position: { x: 20, y: 20 } });
+
+  await expect(app.findByRole('heading', 'Keep Focus for')).toBeHidden();
+});
+
+test('typing continues in the search field after the list was scrolled', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.openTab('Contacts');
+  await page.getByTestId('contact-list').hover();
+  await page.mouse.wheel(0, 600);
+
+  await page.getByRole('searchbox').pressSequentially('maya', { delay: 150 });
+
+  await expect(page.getByRole('searchbox')).toHaveValue('maya');
+});

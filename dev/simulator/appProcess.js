@@ -44,7 +44,7 @@ export const createAppProcess = ({ device, deviceServices, faults }) => {
     async (...args) => {
       // The bridge is asynchronous: no event reaches the app during its own call.
       await Promise.resolve();
-      if (!isAlive) {
+      if (!isAlive || faults.isStalled(qualifiedName)) {
         return createPendingPromise();
       }
       try {

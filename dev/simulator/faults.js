@@ -4,13 +4,18 @@ import { createServiceError } from '../device/serviceError';
 export const createFaults = (device, methodNames) => {
   const faultsByMethod = new Map();
 
-  const failMethod = (name, { isOnce = false, code = 'simulated' } = {}) => {
+  const setFault = (name, fault) => {
     if (!methodNames.includes(name)) {
       throw new Error(`No service method is named "${name}".`);
     }
-    faultsByMethod.set(name, { isOnce, code });
+    faultsByMethod.set(name, fault);
     device.notifyChange();
   };
+
+  const failMethod = (name, { isOnce = false, code = 'simulated' } = {}) =>
+    setFault(name, { isOnce, code });
+
+  const stallMethod = name => setFault(name, { isStalled: true });
 
   const restoreMethod = name => {
     faultsByMethod.delete(name);
@@ -30,8 +35,10 @@ export const createFaults = (device, methodNames) => {
 
   return {
     throwIfFailing,
+    isStalled: name => faultsByMethod.get(name)?.isStalled === true,
     controls: {
       failMethod,
+      stallMethod,
       restoreMethod,
       getFailingMethods: () => [...faultsByMethod.keys()],
       getMethodNames: () => methodNames,

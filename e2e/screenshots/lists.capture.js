@@ -106,3 +106,20 @@ test('unusual names', async ({ app, capture }) => {
   await app.simulate('receiveCall', { number: '+971501234567' });
   await capture('unusual-waiting');
 });
+
+test('loading', async ({ app, capture }) => {
+  await app.open('empty');
+  await app.simulate('stallMethod', 'telecom.readCallLog');
+  await app.openTab('Recents');
+  await capture('recents-loading');
+  await app.simulate('stallMethod', 'contacts.readAll');
+  await app.openTab('Contacts');
+  await app.press('Sync now');
+  await capture('contacts-loading');
+  await app.openTab('Dashboard');
+  await capture('dashboard-syncing');
+  await app.simulate('closeApp');
+  await app.simulate('stallMethod', 'storage.getMany');
+  await app.simulate('openApp');
+  await capture('launch-loading');
+});

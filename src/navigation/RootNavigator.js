@@ -5,7 +5,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useTheme } from 'react-native-paper';
-import { ROUTES, TABS } from '../constants/routes';
+import { ROUTES } from '../constants/routes';
 import { THEMES } from '../constants/themes';
 import { CallScreen } from '../features/calls/screens/CallScreen';
 import { ContactDetailScreen } from '../features/contacts/screens/ContactDetailScreen';
@@ -66,7 +66,7 @@ export const RootNavigator = () => {
           options={{ animation: 'none' }}
         />
       </Stack.Navigator>
-      <ToastHost isAtTop={[ROUTES.call, TABS.keypad].includes(routeName)} />
+      <ToastHost routeName={routeName} />
     </NavigationContainer>
   );
 };

@@ -3,13 +3,24 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SIZE } from '../constants/layout';
+import { ROUTES, TABS } from '../constants/routes';
 import { useDeviceStore, useToastStore } from '../store/StoreProvider';
 
 const PLAIN_TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
 
-/** `isAtTop` keeps the toast off the Call, Answer and End buttons. */
-export const ToastHost = ({ isAtTop }) => {
+/** Keeps the toast off the tab bar and each screen's main button. */
+const getPosition = (routeName, insets) => {
+  if ([ROUTES.call, TABS.keypad].includes(routeName)) {
+    return { top: insets.top };
+  }
+  const hasBottomControls = ![ROUTES.contactDetail, ROUTES.settings].includes(
+    routeName,
+  );
+  return { bottom: hasBottomControls ? SIZE.tabBar : 0 };
+};
+
+export const ToastHost = ({ routeName }) => {
   const insets = useSafeAreaInsets();
   const toast = useToastStore(state => state.toast);
   const dismissToast = useToastStore(state => state.dismissToast);
@@ -34,7 +45,7 @@ export const ToastHost = ({ isAtTop }) => {
         toast.action ? ACTION_TOAST_DURATION_MS : PLAIN_TOAST_DURATION_MS
       }
       onDismiss={dismissToast}
-      wrapperStyle={isAtTop ? { top: insets.top } : { bottom: SIZE.tabBar }}
+      wrapperStyle={getPosition(routeName, insets)}
       style={styles.toast}
     >
       {toast.message}

@@ -20,10 +20,15 @@ const getRank = (entry, normalized) =>
  * Applies the precedence among entries that share a match key: contact before
  * number tag, then exact before suffix, then whitelist, blacklist, untagged.
  */
-export const selectEntry = (entries, normalized) =>
-  entries.reduce((best, entry) =>
-    getRank(entry, normalized) < getRank(best, normalized) ? entry : best,
-  );
+export const selectEntry = (entries, normalized) => {
+  let best = entries[0];
+  for (let index = 1; index < entries.length; index += 1) {
+    if (getRank(entries[index], normalized) < getRank(best, normalized)) {
+      best = entries[index];
+    }
+  }
+  return best;
+};
 
 const addEntry = (entriesByKey, entry) => {
   if (entry.normalized === '') {

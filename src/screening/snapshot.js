@@ -36,7 +36,8 @@ export const buildTagTable = ({ addressBook, contactTags, numberTags }) => {
     if (suffixTag !== 'untagged') {
       suffix[matchKey] = suffixTag;
     }
-    entries.forEach(({ normalized }) => {
+    for (let index = 0; index < entries.length; index += 1) {
+      const { normalized } = entries[index];
       const { tag } =
         normalized === bestEntry.normalized
           ? bestEntry
@@ -44,7 +45,7 @@ export const buildTagTable = ({ addressBook, contactTags, numberTags }) => {
       if (tag !== suffixTag) {
         exact[normalized] = tag;
       }
-    });
+    }
   });
   return { version: SNAPSHOT_VERSION, exact, suffix };
 };

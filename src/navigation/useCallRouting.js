@@ -2,6 +2,7 @@ import { StackActions } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { ROUTES } from '../constants/routes';
+import { isLiveCall } from '../store/callStore';
 import {
   useCallStore,
   useDeviceStore,
@@ -29,7 +30,7 @@ export const useCallRouting = (navigationRef, isReady) => {
     const isOpen = navigationRef.getCurrentRoute().name === ROUTES.call;
 
     // A call that has already failed keeps the toast that says why.
-    if (newCalls.some(call => call.state !== 'disconnected')) {
+    if (newCalls.some(isLiveCall)) {
       dismissToast();
     }
     if (!isOpen && calls.length > 0 && (newCalls.length > 0 || isLocked)) {

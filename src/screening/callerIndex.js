@@ -111,15 +111,14 @@ export const identifyCaller = (callerIndex, normalized) => {
  */
 export const findContactByExtension = (callerIndex, normalized, dialString) => {
   const extension = getExtensionDigits(dialString);
+  if (extension === '') {
+    return null;
+  }
   const hasExtension = number =>
     number.normalized === normalized &&
     getExtensionDigits(number.raw) === extension;
   const contacts = getEntries(callerIndex, getMatchKey(normalized)).map(entry =>
     callerIndex.contactsById.get(entry.contactId),
   );
-  return (
-    (extension !== '' &&
-      contacts.find(contact => contact?.numbers.some(hasExtension))) ||
-    null
-  );
+  return contacts.find(contact => contact?.numbers.some(hasExtension)) ?? null;
 };

@@ -25,10 +25,11 @@ const upsertCall = (calls, call) => {
     : calls.map(other => (other.id === call.id ? call : other));
 };
 
+export const isLiveCall = call => call.state !== 'disconnected';
+
 export const selectHasCalls = state => state.calls.length > 0;
 
-export const selectHasLiveCalls = state =>
-  state.calls.some(call => call.state !== 'disconnected');
+export const selectHasLiveCalls = state => state.calls.some(isLiveCall);
 
 export const selectHasRingingCall = state =>
   state.calls.some(call => call.state === 'ringing');

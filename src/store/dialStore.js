@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 import { toDialableNumber } from '../utils/dialableNumber';
 import { isServiceCode } from '../utils/phoneNumber';
+import { isLiveCall } from './callStore';
 import { selectIsGranted } from './deviceStore';
 
 const FAILURE_MESSAGES = {
@@ -78,9 +79,7 @@ export const createDialStore = (
       // Most phones cannot use their other SIM during a call.
       const currentCall = callStore
         .getState()
-        .calls.find(
-          call => call.state !== 'disconnected' && call.simSlot !== null,
-        );
+        .calls.find(call => isLiveCall(call) && call.simSlot !== null);
       if (currentCall) {
         return currentCall.simSlot;
       }

@@ -1,4 +1,4 @@
-import { getPostDialTail } from './phoneNumber';
+import { getPostDialTail, removeNonDigits } from './phoneNumber';
 
 // "+44 (0)20…": the zero is dialed only without the country code.
 const OPTIONAL_TRUNK_PREFIX = /((?:\+|\b00)\s?\d{1,3}\)?[\s.-]*)\(0\)/;
@@ -14,4 +14,4 @@ export const toDialableNumber = raw =>
 
 /** Returns the digits that are dialed after the number itself. */
 export const getExtensionDigits = raw =>
-  getPostDialTail(toDialableNumber(raw)).replace(/\D/g, '');
+  removeNonDigits(getPostDialTail(toDialableNumber(raw)));

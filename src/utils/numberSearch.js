@@ -1,5 +1,5 @@
 import { AsYouType, parseDigits } from 'libphonenumber-js';
-import { getParserRegion } from './phoneNumber';
+import { getParserRegion, removeNonDigits } from './phoneNumber';
 
 const MIN_FOREIGN_NATIONAL_LENGTH = 6;
 
@@ -9,7 +9,7 @@ export const START_MARK = '\n';
 const NON_ASCII = /[^ -~]/;
 
 const getDigits = raw =>
-  NON_ASCII.test(raw) ? parseDigits(raw) : raw.replace(/\D/g, '');
+  NON_ASCII.test(raw) ? parseDigits(raw) : removeNonDigits(raw);
 
 /** The searchable spellings of a number: normalized, and as saved if that adds digits. */
 export const getNumberSearchText = ({ raw, normalized }) => {

@@ -17,6 +17,8 @@ const POST_DIAL_TAIL = /[,;].*/s;
 const EXTENSION_TAIL = /([^a-z])(?:extension|ext|x)[^a-z]*$/i;
 const SERVICE_CODE_CHARACTER = /[*#]/;
 
+export const removeNonDigits = text => text.replace(/\D/g, '');
+
 /** Drops the tones that follow the first pause (`,`) or wait (`;`). */
 export const removePostDialTail = raw => raw.replace(POST_DIAL_TAIL, '');
 
@@ -91,7 +93,7 @@ export const formatNumber = (raw, regionCode) => {
   // A number saved for another country must not gain this one's trunk prefix.
   const hasAddedDigits =
     !digits.startsWith('+') &&
-    formatted.replace(/\D/g, '').length > digits.length;
+    removeNonDigits(formatted).length > digits.length;
   return hasAddedDigits ? raw : formatted + getPostDialTail(raw);
 };
 

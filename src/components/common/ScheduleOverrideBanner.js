@@ -1,13 +1,20 @@
 import { useProfileInForce } from '../../hooks/useProfileInForce';
 import { PROFILES } from '../../screening/profiles';
+import { findCurrentOccurrence } from '../../screening/ruleOccurrences';
 import { useDataStore } from '../../store/StoreProvider';
 import { Banner } from './Banner';
 
 /** Renders while a profile chosen by hand replaces that of the current rule, and resumes the rule. */
 export const ScheduleOverrideBanner = ({ style }) => {
-  const { profile, source, scheduledProfile } = useProfileInForce();
+  const { profile, source, inputs, now } = useProfileInForce();
   const chooseProfile = useDataStore(state => state.chooseProfile);
-  if (source !== 'manual' || [null, profile].includes(scheduledProfile)) {
+  const scheduledProfile = findCurrentOccurrence(inputs.rules, now)?.rule
+    .profile;
+  if (
+    source !== 'manual' ||
+    !scheduledProfile ||
+    scheduledProfile === profile
+  ) {
     return null;
   }
   return (

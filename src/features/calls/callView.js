@@ -1,3 +1,4 @@
+import { isLiveCall } from '../../store/callStore';
 import { removePostDialTail } from '../../utils/phoneNumber';
 
 const STATES_BY_PRIORITY = [
@@ -33,7 +34,7 @@ const getPriority = call => STATES_BY_PRIORITY.indexOf(call.state);
  * attention, the last to end if none is live, or null.
  */
 export const deriveCallView = calls => {
-  const liveCalls = calls.filter(call => call.state !== 'disconnected');
+  const liveCalls = calls.filter(isLiveCall);
   // A participant whose conference has ended is an ordinary call again.
   const isParticipant = call =>
     liveCalls.some(({ id }) => id === call.parentId);
@@ -72,7 +73,7 @@ export const describeAnswerEffect = otherCalls => {
 };
 
 export const describeCallState = call => {
-  if (call.state !== 'disconnected') {
+  if (isLiveCall(call)) {
     return STATE_LABELS[call.state];
   }
   const reason = END_LABELS[call.disconnectCause?.code];

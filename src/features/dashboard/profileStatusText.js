@@ -1,6 +1,6 @@
 import { PROFILES } from '../../screening/profiles';
 
-/** Says why the profile is in force. `status` is the result of `useProfileInForce`. */
+/** Says why the profile is in force. `status` is the result of `useProfileStatus`. */
 export const describeSource = (status, formatInlineTime) => {
   const { source, since, resumedAt, hasRules, now } = status;
   if (source === 'emergency') {

@@ -1,6 +1,7 @@
 import { maxBy } from 'es-toolkit/array';
 import { toDialableNumber } from '../../utils/dialableNumber';
 import { toKeypadDigits } from '../../utils/keypadLetters';
+import { removeNonDigits } from '../../utils/phoneNumber';
 
 const DIAL_CHARACTER = /[\d+*#,;]/;
 // Dial characters, and the spaces, dashes, brackets and direction marks between them.
@@ -41,7 +42,7 @@ const decodePercentEscape = (_, hex) => String.fromCharCode(parseInt(hex, 16));
 const spellVanityNumber = (_, prefix, words) =>
   prefix + toKeypadDigits(words.toLowerCase());
 
-const countDigits = text => text.replace(/\D/g, '').length;
+const countDigits = text => removeNonDigits(text).length;
 
 /** Returns the run with the most digits, so that other figures in `text` never join it. */
 const findNumberAmongWords = text => {

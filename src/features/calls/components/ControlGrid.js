@@ -3,6 +3,7 @@ import { SPACE } from '../../../constants/layout';
 import { TABS } from '../../../constants/routes';
 import { useCompactLayout } from '../../../hooks/useCompactLayout';
 import { useOpenTab } from '../../../hooks/useOpenTab';
+import { isLiveCall } from '../../../store/callStore';
 import { useCallStore, useDeviceStore } from '../../../store/StoreProvider';
 import { AudioRouteControl } from './AudioRouteControl';
 import { CallControl } from './CallButtons';
@@ -17,7 +18,7 @@ export const ControlGrid = ({ call, onOpenKeypad }) => {
   const resumeCall = useCallStore(state => state.resumeCall);
   const swapCalls = useCallStore(state => state.swapCalls);
   const mergeCalls = useCallStore(state => state.mergeCalls);
-  const isLive = call.state !== 'disconnected';
+  const isLive = isLiveCall(call);
   const isHeld = call.state === 'holding';
 
   const addCall = async () => {

@@ -5,6 +5,7 @@ import { IconButton } from '../../../components/common/IconButton';
 import { SPACE } from '../../../constants/layout';
 import { useCompactLayout } from '../../../hooks/useCompactLayout';
 import { useSimLabel } from '../../../hooks/useSimLabel';
+import { isLiveCall } from '../../../store/callStore';
 import { useCallStore } from '../../../store/StoreProvider';
 import { describeCallState } from '../callView';
 import { useCallParty } from '../useCallParty';
@@ -22,7 +23,7 @@ const OngoingCaller = ({ call, hasAvatar }) => {
   const { isShort } = useCompactLayout();
   const party = useCallParty(call);
   const simLabel = useSimLabel(call.simSlot);
-  const hasTimer = call.startedAt !== null && call.state !== 'disconnected';
+  const hasTimer = call.startedAt !== null && isLiveCall(call);
   return (
     <>
       {hasAvatar && <Avatar {...party.avatar} size={isShort ? 64 : 104} />}
@@ -44,7 +45,7 @@ export const OngoingCall = ({ call, otherCalls, participants, onLeave }) => {
   const { isShort } = useCompactLayout();
   const endCall = useCallStore(state => state.endCall);
   const [keypadCallId, setKeypadCallId] = useState(null);
-  const isLive = call.state !== 'disconnected';
+  const isLive = isLiveCall(call);
   const isKeypadOpen = isLive && keypadCallId === call.id;
   const closeKeypad = () => setKeypadCallId(null);
 

@@ -35,7 +35,7 @@ const getCardText = (status, isScreeningActive, hasBypass) => {
   };
 };
 
-/** `status` is the result of `useProfileInForce`. */
+/** `status` is the result of `useProfileStatus`. */
 export const ProfileCard = ({ status, isScreeningActive }) => {
   const colors = useColors();
   const { isNarrow } = useCompactLayout();

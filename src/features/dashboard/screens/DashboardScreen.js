@@ -4,7 +4,6 @@ import { ProfileChips } from '../../../components/common/ProfileChips';
 import { ScheduleOverrideBanner } from '../../../components/common/ScheduleOverrideBanner';
 import { Screen, ScreenContent } from '../../../components/common/Screen';
 import { SPACE } from '../../../constants/layout';
-import { useProfileInForce } from '../../../hooks/useProfileInForce';
 import { selectIsGranted } from '../../../store/deviceStore';
 import { useDataStore, useDeviceStore } from '../../../store/StoreProvider';
 import { ContactsCard } from '../components/ContactsCard';
@@ -13,9 +12,10 @@ import { DashboardNotices } from '../components/DashboardNotices';
 import { NoCallersBanner } from '../components/NoCallersBanner';
 import { ProfileCard } from '../components/ProfileCard';
 import { RejectionsCard } from '../components/RejectionsCard';
+import { useProfileStatus } from '../useProfileStatus';
 
 export const DashboardScreen = () => {
-  const status = useProfileInForce();
+  const status = useProfileStatus();
   const chooseProfile = useDataStore(state => state.chooseProfile);
   const hasRole = useDeviceStore(selectIsGranted('dialerRole'));
   const isSnapshotInvalid = useDataStore(state => state.isSnapshotInvalid);
